@@ -1,0 +1,4 @@
+export type { Format, NumberOptions } from './format'
+export { i18n } from './instance'
+export { LANGUAGE_NAMES, LANGUAGES, type Language } from './languages'
+export { useFormat } from './use-format'
