@@ -1,0 +1,11 @@
+export { chooseInput, leavePractice, resetSettings, updateSettings } from './actions'
+export {
+  changeChain,
+  followChain,
+  isClarityChainOn,
+  isSameSetup,
+  replaceChain,
+  setClarityChain,
+} from './chain'
+export { DEFAULT_SETTINGS, type Language, LANGUAGES, type Settings } from './schema'
+export { isPractising, type SettingsState, useSettings } from './store'
