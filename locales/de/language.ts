@@ -1,1 +1,5 @@
-export default {}
+export default {
+  title: 'Sprache',
+  current: 'Sprache: {{name}}',
+  note: 'Der Ton läuft beim Wechsel weiter.',
+}

@@ -1,1 +1,5 @@
-export default {}
+export default {
+  title: 'Language',
+  current: 'Language: {{name}}',
+  note: 'The sound carries on while you switch.',
+}

@@ -1,1 +1,5 @@
-export default {}
+export default {
+  title: 'Langue',
+  current: 'Langue\u00a0: {{name}}',
+  note: 'Le son continue pendant le changement.',
+}

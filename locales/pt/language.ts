@@ -1,1 +1,5 @@
-export default {}
+export default {
+  title: 'Idioma',
+  current: 'Idioma: {{name}}',
+  note: 'O som continua durante a troca.',
+}

@@ -1,0 +1,8 @@
+export {
+  requestPermission,
+  useMicrophoneMissing,
+  usePermission,
+  usePermissionStore,
+  watchPermission,
+} from './store'
+export { type PermissionAdvice, usePermissionAdvice } from './use-permission-advice'
