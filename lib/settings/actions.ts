@@ -1,10 +1,9 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/schema'
 import { type AudioSettings, useSettings } from '@/lib/settings/store'
-import type { AudioDevice } from '@/modules/audio-engine/src/types'
 
-/** For the settings that carry no rule. The chain and the input have actions of their own. */
+/** For the settings that carry no rule. The chain has actions of its own. */
 export function updateSettings(
-  changes: Partial<Omit<Settings, 'lastState' | 'rememberedStages' | 'inputDeviceId'>>
+  changes: Partial<Omit<Settings, 'lastState' | 'rememberedStages'>>
 ): void {
   useSettings.setState(changes)
 }
@@ -22,29 +21,18 @@ function audioSettingsOf(settings: Settings): AudioSettings {
   }
 }
 
-/** Brings back the live settings as they were before the Practice room. */
-export function leavePractice(): void {
-  const { live } = useSettings.getState()
-  if (live) useSettings.setState({ ...live, live: null, neverLouder: false })
+/** Until `endPractice`, changes to the chain and the devices go to a copy that is never saved. */
+export function beginPractice(): void {
+  const state = useSettings.getState()
+  if (state.live) return
+  const live = audioSettingsOf(state)
+  useSettings.setState({ ...live, live, neverLouder: false })
 }
 
-/**
- * Chooses the input; `null` is the system's choice. From choosing the Practice room until choosing
- * anything else, changes to the chain and the devices go to a copy that is never saved.
- */
-export function chooseInput(device: Pick<AudioDevice, 'id' | 'kind'> | null): void {
-  const inputDeviceId = device?.id ?? null
-  useSettings.setState((state) => {
-    if (device?.kind !== 'practice') {
-      const current = state.live ?? state
-      const inputChannel = inputDeviceId === current.inputDeviceId ? current.inputChannel : 0
-      return { ...state.live, live: null, neverLouder: false, inputDeviceId, inputChannel }
-    }
-    if (state.live) return state
-    const live = audioSettingsOf(state)
-    const { sampleRate, inputChannel } = DEFAULT_SETTINGS
-    return { ...live, live, neverLouder: false, inputDeviceId, inputChannel, sampleRate }
-  })
+/** Brings back the live settings as they were before the Practice room. */
+export function endPractice(): void {
+  const { live } = useSettings.getState()
+  if (live) useSettings.setState({ ...live, live: null, neverLouder: false })
 }
 
 /**
@@ -52,10 +40,11 @@ export function chooseInput(device: Pick<AudioDevice, 'id' | 'kind'> | null): vo
  * switches Predict off and can move the sound to another device.
  */
 export function resetSettings(): void {
-  useSettings.setState({
-    ...audioSettingsOf(DEFAULT_SETTINGS),
+  const defaults = audioSettingsOf(DEFAULT_SETTINGS)
+  useSettings.setState(({ live }) => ({
+    ...defaults,
     language: DEFAULT_SETTINGS.language,
-    live: null,
+    live: live && defaults,
     neverLouder: true,
-  })
+  }))
 }

@@ -1,4 +1,4 @@
-export { chooseInput, leavePractice, resetSettings, updateSettings } from './actions'
+export { beginPractice, endPractice, resetSettings, updateSettings } from './actions'
 export {
   changeChain,
   followChain,
@@ -7,5 +7,5 @@ export {
   replaceChain,
   setClarityChain,
 } from './chain'
-export { DEFAULT_SETTINGS, type Language, LANGUAGES, type Settings } from './schema'
+export { DEFAULT_SETTINGS, type Settings } from './schema'
 export { isPractising, type SettingsState, useSettings } from './store'

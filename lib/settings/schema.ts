@@ -1,34 +1,32 @@
 import * as v from 'valibot'
 
+import { deviceLanguage, LANGUAGES } from '@/lib/i18n/languages'
 import { ChainStateSchema } from '@/lib/settings/chain-schema'
 import { DEFAULT_CHAIN_STATE } from '@/modules/audio-engine/src/chain-state'
 import { REQUIRED_SAMPLE_RATE } from '@/modules/audio-engine/src/types'
-
-export const LANGUAGES = ['en', 'fr', 'es', 'pt', 'de'] as const
-export type Language = (typeof LANGUAGES)[number]
 
 /** The stages behind Main's Clarity Chain switch. */
 export const VOCAL_STAGES = ['deEsserOn', 'clarityOn', 'presenceOn', 'levelerOn'] as const
 export type VocalStage = (typeof VOCAL_STAGES)[number]
 
 const Id = v.fallback(v.nullable(v.pipe(v.string(), v.nonEmpty())), null)
-const Index = v.fallback(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0)
 const Flag = v.fallback(v.boolean(), false)
+
+function wholeNumber(min: number, max: number, initial = min): v.GenericSchema<number> {
+  return v.fallback(v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max)), initial)
+}
 
 /** Every field has its own fallback, so one bad value costs nothing else. */
 export const SettingsSchema = v.object({
-  /** `null` follows the device until the user chooses. */
-  language: v.fallback(v.nullable(v.picklist(LANGUAGES)), null),
+  language: v.fallback(v.picklist(LANGUAGES), deviceLanguage),
   onboardingDone: Flag,
-  welcomeStep: Index,
-  firstRunHintDone: Flag,
+  welcomeStep: wholeNumber(0, 3),
+  /** How far the hint on Main has come; 4 is finished or dismissed. */
+  firstRunStep: wholeNumber(0, 4),
   inputDeviceId: Id,
   outputDeviceId: Id,
-  inputChannel: Index,
-  sampleRate: v.fallback(
-    v.pipe(v.number(), v.integer(), v.minValue(8000), v.maxValue(384000)),
-    REQUIRED_SAMPLE_RATE
-  ),
+  inputChannel: wholeNumber(0, 255),
+  sampleRate: wholeNumber(8000, 768000, REQUIRED_SAMPLE_RATE),
   lastState: v.fallback(ChainStateSchema, DEFAULT_CHAIN_STATE),
   activePresetId: Id,
   /** What the Clarity Chain switch brings back. */

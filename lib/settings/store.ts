@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/schema'
 /** The settings that decide what is heard. The Practice room works on a copy of them. */
 export type AudioSettings = Omit<
   Settings,
-  'language' | 'onboardingDone' | 'welcomeStep' | 'firstRunHintDone'
+  'language' | 'onboardingDone' | 'welcomeStep' | 'firstRunStep'
 >
 
 export interface SettingsState extends Settings {
