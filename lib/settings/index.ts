@@ -1,4 +1,5 @@
 export { beginPractice, endPractice, resetSettings, updateSettings } from './actions'
+export { saveSettings } from './autosave'
 export {
   changeChain,
   followChain,

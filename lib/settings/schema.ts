@@ -2,6 +2,7 @@ import * as v from 'valibot'
 
 import { deviceLanguage, LANGUAGES } from '@/lib/i18n/languages'
 import { ChainStateSchema } from '@/lib/settings/chain-schema'
+import type { FileFormat } from '@/lib/storage/stored-file'
 import { DEFAULT_CHAIN_STATE } from '@/modules/audio-engine/src/chain-state'
 import { REQUIRED_SAMPLE_RATE } from '@/modules/audio-engine/src/types'
 
@@ -38,3 +39,9 @@ export const SettingsSchema = v.object({
 export type Settings = v.InferOutput<typeof SettingsSchema>
 
 export const DEFAULT_SETTINGS: Settings = v.parse(SettingsSchema, {})
+
+export const SETTINGS_FORMAT: FileFormat<Settings> = {
+  kind: 'settings',
+  initial: DEFAULT_SETTINGS,
+  decode: (content) => ({ value: v.parse(SettingsSchema, content), partial: false }),
+}

@@ -1,6 +1,8 @@
 import { create } from 'zustand'
 
-import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/schema'
+import { type Settings, SETTINGS_FORMAT } from '@/lib/settings/schema'
+import { storedFile } from '@/lib/storage/stored-file'
+import { textStore } from '@/lib/storage/text-store'
 
 /** The settings that decide what is heard. The Practice room works on a copy of them. */
 export type AudioSettings = Omit<
@@ -15,9 +17,11 @@ export interface SettingsState extends Settings {
   live: AudioSettings | null
 }
 
-/** Read it with a selector, and change it only through the actions. */
+export const settingsFile = storedFile(textStore, SETTINGS_FORMAT)
+
+/** Loaded before anything renders. Read it with a selector, and change it through the actions. */
 export const useSettings = create<SettingsState>(() => ({
-  ...DEFAULT_SETTINGS,
+  ...settingsFile.load(),
   neverLouder: false,
   live: null,
 }))
