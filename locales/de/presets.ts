@@ -1,1 +1,43 @@
-export default {}
+export default {
+  title: 'Presets',
+  description: 'Ein Setup für jeden Raum und jede Stimme.',
+  yours: 'Ihre Presets',
+  used: '{{used}} von {{max}}',
+  empty: 'Speichern Sie Ihr erstes Setup vom Hauptbildschirm aus.',
+  emptyHint: 'Stellen Sie dort den Klang ein und tippen Sie dann auf „$t(presets:newFromCurrent)“.',
+  newFromCurrent: 'Neu aus aktuellem Setup',
+  newTitle: 'Neues Preset',
+  newHint: 'Speichert alle Regler, wie sie jetzt stehen, auch den Master-Gain.',
+  name: 'Name',
+  updated: 'Geändert am {{date}}',
+  apply: 'Anwenden',
+  active: 'Aktiv',
+  actionOn: '{{action}}: {{name}}',
+  more: 'Weitere Aktionen',
+  rename: 'Umbenennen',
+  renameTitle: 'Preset umbenennen',
+  duplicate: 'Duplizieren',
+  overwrite: {
+    action: 'Mit aktuellem Setup überschreiben',
+    title: 'Dieses Preset überschreiben?',
+    description: '„{{name}}“ erhält das aktuelle Setup. Die alten Werte gehen verloren.',
+    confirm: 'Überschreiben',
+  },
+  delete: {
+    title: 'Dieses Preset löschen?',
+    description: '„{{name}}“ lässt sich nicht wiederherstellen. Der Klang bleibt, wie er ist.',
+  },
+  done: {
+    saved: 'Gespeichert: {{name}}',
+    deleted: 'Gelöscht: {{name}}',
+  },
+  problems: {
+    nameEmpty: 'Geben Sie einen Namen ein.',
+    nameTooLong: 'Verwenden Sie höchstens {{maxLength}} Zeichen.',
+    nameTaken: 'Ein Preset mit diesem Namen gibt es schon.',
+    limitReached: 'Mehr als {{maxPresets}} Presets sind nicht möglich. Löschen Sie zuerst eines.',
+    missing: 'Dieses Preset wurde in einem anderen Tab gelöscht.',
+    notSaved:
+      'Nicht gespeichert: Der Speicher ist voll oder gesperrt. Schaffen Sie Platz und versuchen Sie es erneut.',
+  },
+}

@@ -1,1 +1,43 @@
-export default {}
+export default {
+  title: 'Presets',
+  description: 'Keep a setup for each room or speaker.',
+  yours: 'Your presets',
+  used: '{{used}} of {{max}}',
+  empty: 'Save your first setup from the main screen.',
+  emptyHint: 'Get the sound right there, then tap “$t(presets:newFromCurrent)”.',
+  newFromCurrent: 'New from current',
+  newTitle: 'New preset',
+  newHint: 'Keeps every control as it is now, including the master gain.',
+  name: 'Name',
+  updated: 'Changed {{date}}',
+  apply: 'Apply',
+  active: 'In use',
+  actionOn: '{{action}}: {{name}}',
+  more: 'More actions',
+  rename: 'Rename',
+  renameTitle: 'Rename preset',
+  duplicate: 'Duplicate',
+  overwrite: {
+    action: 'Overwrite with current settings',
+    title: 'Overwrite this preset?',
+    description:
+      '“{{name}}” will hold the current settings. Its old values cannot be brought back.',
+    confirm: 'Overwrite',
+  },
+  delete: {
+    title: 'Delete this preset?',
+    description: '“{{name}}” cannot be brought back. The sound stays as it is.',
+  },
+  done: {
+    saved: 'Saved: {{name}}',
+    deleted: 'Deleted: {{name}}',
+  },
+  problems: {
+    nameEmpty: 'Enter a name.',
+    nameTooLong: 'Use {{maxLength}} characters or fewer.',
+    nameTaken: 'You already have a preset with this name.',
+    limitReached: 'You have {{maxPresets}} presets, which is the limit. Delete one first.',
+    missing: 'This preset was deleted in another tab.',
+    notSaved: 'Not saved: storage is full or blocked. Free some space and try again.',
+  },
+}
