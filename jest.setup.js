@@ -1,0 +1,3 @@
+const { FakeAudioEngine } = require('@/modules/audio-engine/src/fake-audio-engine')
+
+globalThis.injectedAudioEngine = new FakeAudioEngine()
