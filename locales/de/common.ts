@@ -1,1 +1,21 @@
-export default {}
+export default {
+  back: 'Zurück',
+  close: 'Schließen',
+  cancel: 'Abbrechen',
+  save: 'Speichern',
+  delete: 'Löschen',
+  done: 'Fertig',
+  continue: 'Weiter',
+  help: 'Hilfe',
+  helpOn: 'Hilfe: {{topic}}',
+  dismiss: 'Ausblenden',
+  on: 'An',
+  off: 'Aus',
+  tabs: {
+    label: 'Bereiche',
+    main: 'Start',
+    chain: 'Kette',
+    presets: 'Presets',
+    settings: 'Einstellungen',
+  },
+}

@@ -1,1 +1,21 @@
-export default {}
+export default {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  done: 'Done',
+  continue: 'Continue',
+  help: 'Help',
+  helpOn: 'Help: {{topic}}',
+  dismiss: 'Dismiss',
+  on: 'On',
+  off: 'Off',
+  tabs: {
+    label: 'Screens',
+    main: 'Main',
+    chain: 'Chain',
+    presets: 'Presets',
+    settings: 'Settings',
+  },
+}

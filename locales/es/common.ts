@@ -1,1 +1,21 @@
-export default {}
+export default {
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  save: 'Guardar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  continue: 'Continuar',
+  help: 'Ayuda',
+  helpOn: 'Ayuda: {{topic}}',
+  dismiss: 'Descartar',
+  on: 'Activado',
+  off: 'Desactivado',
+  tabs: {
+    label: 'Pantallas',
+    main: 'Principal',
+    chain: 'Cadena',
+    presets: 'Presets',
+    settings: 'Ajustes',
+  },
+}

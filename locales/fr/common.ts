@@ -1,1 +1,21 @@
-export default {}
+export default {
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  save: 'Enregistrer',
+  delete: 'Supprimer',
+  done: 'Terminé',
+  continue: 'Continuer',
+  help: 'Aide',
+  helpOn: 'Aide\u00a0: {{topic}}',
+  dismiss: 'Masquer',
+  on: 'Activé',
+  off: 'Désactivé',
+  tabs: {
+    label: 'Écrans',
+    main: 'Principal',
+    chain: 'Chaîne',
+    presets: 'Préréglages',
+    settings: 'Réglages',
+  },
+}

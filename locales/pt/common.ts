@@ -1,1 +1,21 @@
-export default {}
+export default {
+  back: 'Voltar',
+  close: 'Fechar',
+  cancel: 'Cancelar',
+  save: 'Salvar',
+  delete: 'Excluir',
+  done: 'Concluído',
+  continue: 'Continuar',
+  help: 'Ajuda',
+  helpOn: 'Ajuda: {{topic}}',
+  dismiss: 'Dispensar',
+  on: 'Ligado',
+  off: 'Desligado',
+  tabs: {
+    label: 'Telas',
+    main: 'Principal',
+    chain: 'Cadeia',
+    presets: 'Presets',
+    settings: 'Configurações',
+  },
+}

@@ -1,0 +1,7 @@
+export { meters } from './meters'
+export { setMuted, setPredict, toggleMute } from './mute'
+export { notchBars, type NotchPhase, type ShownNotch, useNotches } from './notches'
+export { setPractice } from './practice'
+export { EngineProvider } from './provider'
+export { startEngine, useCanProcess } from './session'
+export { refreshDevices, useDevices, useEngineStatus, useEngineStore } from './store'

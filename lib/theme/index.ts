@@ -1,0 +1,4 @@
+export { FONTS } from './font-families'
+export type { ColorToken, Palette } from './palette'
+export { useColors } from './use-colors'
+export { useLayout } from './use-layout'
