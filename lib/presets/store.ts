@@ -16,8 +16,7 @@ export type PresetProblem = NameProblem | 'limitReached' | 'missing' | 'notSaved
 
 /** An action either is saved by the time it returns, or has changed nothing and says why. */
 export type PresetResult =
-  | { preset: UserPreset; problem?: undefined }
-  | { preset?: undefined; problem: PresetProblem }
+  { preset: UserPreset; problem?: undefined } | { preset?: undefined; problem: PresetProblem }
 
 class Refusal extends Error {
   constructor(readonly problem: PresetProblem) {
