@@ -2,19 +2,18 @@ import { watchPermission } from '@/lib/permission'
 import { followChain } from '@/lib/settings'
 import { audioEngine } from '@/modules/audio-engine'
 
-import { acceptMeters } from './meters'
+import { acceptMeters, restMeters } from './meters'
 import { followMute } from './mute'
 import { acceptNotches } from './notches'
 import { followSession } from './session'
-import { acceptStatus, useEngineStore } from './store'
+import { acceptStatus, isFlowing, useEngineStore } from './store'
 
 function followEvents(): () => void {
   const { setState } = useEngineStore
   const subscriptions = [
     audioEngine.addListener('status', (status) => {
-      const flowing = status.session === 'running' || status.session === 'wrongRate'
-      if (!flowing) acceptMeters()
-      if (status.session === 'stopped') acceptNotches()
+      if (!isFlowing(status)) restMeters()
+      if (status.session === 'stopped') acceptNotches([])
       acceptStatus(status)
     }),
     audioEngine.addListener('meters', acceptMeters),
@@ -28,8 +27,8 @@ function followEvents(): () => void {
   return () => {
     subscriptions.forEach((subscription) => subscription.remove())
     setState(useEngineStore.getInitialState())
-    acceptMeters()
-    acceptNotches()
+    restMeters()
+    acceptNotches([])
   }
 }
 

@@ -1,4 +1,4 @@
-export { meters } from './meters'
+export { type MeterSource, needles, useClipping, useHeldPeak } from './meters'
 export { setMuted, setPredict, toggleMute } from './mute'
 export { notchBars, type NotchPhase, type ShownNotch, useNotches } from './notches'
 export { setPractice } from './practice'

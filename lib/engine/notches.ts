@@ -39,7 +39,7 @@ function same(a: ShownNotch[], b: ShownNotch[]): boolean {
 
 let exact: ShownNotch[] = []
 
-export function acceptNotches(notches: Notch[] = []): void {
+export function acceptNotches(notches: Notch[]): void {
   const next = notches
     .map((notch) => ({
       index: notch.index,

@@ -39,10 +39,12 @@ export async function refreshDevices(): Promise<void> {
   useEngineStore.setState({ devices: await audioEngine.listDevices() })
 }
 
+export function isFlowing({ session }: EngineStatus): boolean {
+  return session === 'running' || session === 'wrongRate'
+}
+
 export function acceptStatus(status: EngineStatus): void {
-  const before = useEngineStore.getState().status.session
-  const flowing = status.session === 'running' || status.session === 'wrongRate'
-  const recovered = flowing && status.session !== before
+  const recovered = isFlowing(status) && !isFlowing(useEngineStore.getState().status)
   useEngineStore.setState({
     status,
     ...(recovered && { lostDevice: null, interruption: null, startError: null }),

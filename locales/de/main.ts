@@ -2,7 +2,6 @@ export default {
   predict: 'Predict',
   mute: 'Stumm',
   unmute: 'Ton an',
-  muted: 'Ton aus',
   masterGain: 'Master-Gain',
   gainDown: 'Gain um 1 dB senken',
   gainUp: 'Gain um 1 dB anheben',
@@ -20,6 +19,7 @@ export default {
     noDevice: 'kein Audiogerät',
     paused: 'pausiert',
     holdingBack: 'hält {{db}} dB zurück',
+    stopped: 'Audio gestoppt',
   },
   meters: {
     clip: 'Clip',
@@ -35,12 +35,12 @@ export default {
     off: 'Notches sind aus',
     notListening: 'Hört nicht zu',
     maxDepth: 'max. {{db}}',
-    previous: 'Vorheriger Notch',
-    next: 'Nächster Notch',
     phase: {
       new: 'neu',
       held: 'gehalten',
       releasing: 'löst sich',
     },
+    pin: 'Markierter Notch',
+    nonePinned: 'keiner',
   },
 }

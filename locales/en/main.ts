@@ -2,7 +2,6 @@ export default {
   predict: 'Predict',
   mute: 'Mute',
   unmute: 'Unmute',
-  muted: 'Muted',
   masterGain: 'Master gain',
   gainDown: 'Lower the gain by 1 dB',
   gainUp: 'Raise the gain by 1 dB',
@@ -20,6 +19,7 @@ export default {
     noDevice: 'no audio device',
     paused: 'paused',
     holdingBack: 'holding back {{db}} dB',
+    stopped: 'audio stopped',
   },
   meters: {
     clip: 'Clip',
@@ -35,12 +35,12 @@ export default {
     off: 'Notches are off',
     notListening: 'Not listening',
     maxDepth: 'max {{db}}',
-    previous: 'Previous notch',
-    next: 'Next notch',
     phase: {
       new: 'new',
       held: 'held',
       releasing: 'releasing',
     },
+    pin: 'Pinned notch',
+    nonePinned: 'none',
   },
 }

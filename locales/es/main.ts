@@ -2,7 +2,6 @@ export default {
   predict: 'Predict',
   mute: 'Silenciar',
   unmute: 'Activar sonido',
-  muted: 'Silenciado',
   masterGain: 'Ganancia general',
   gainDown: 'Bajar la ganancia 1 dB',
   gainUp: 'Subir la ganancia 1 dB',
@@ -20,6 +19,7 @@ export default {
     noDevice: 'sin dispositivo de audio',
     paused: 'en pausa',
     holdingBack: 'reteniendo {{db}} dB',
+    stopped: 'audio detenido',
   },
   meters: {
     clip: 'Clip',
@@ -35,12 +35,12 @@ export default {
     off: 'Los notches están desactivados',
     notListening: 'Sin escuchar',
     maxDepth: 'máx. {{db}}',
-    previous: 'Notch anterior',
-    next: 'Notch siguiente',
     phase: {
       new: 'nuevo',
       held: 'mantenido',
       releasing: 'liberándose',
     },
+    pin: 'Notch fijado',
+    nonePinned: 'ninguno',
   },
 }

@@ -2,7 +2,6 @@ export default {
   predict: 'Predict',
   mute: 'Couper',
   unmute: 'Rétablir le son',
-  muted: 'Son coupé',
   masterGain: 'Gain général',
   gainDown: 'Baisser le gain de 1 dB',
   gainUp: 'Monter le gain de 1 dB',
@@ -20,6 +19,7 @@ export default {
     noDevice: 'aucun appareil audio',
     paused: 'en pause',
     holdingBack: 'retient {{db}} dB',
+    stopped: 'audio arrêté',
   },
   meters: {
     clip: 'Clip',
@@ -35,12 +35,12 @@ export default {
     off: 'Les notchs sont désactivés',
     notListening: 'Aucune écoute en cours',
     maxDepth: 'max {{db}}',
-    previous: 'Notch précédent',
-    next: 'Notch suivant',
     phase: {
       new: 'nouveau',
       held: 'maintenu',
       releasing: 'se relâche',
     },
+    pin: 'Notch épinglé',
+    nonePinned: 'aucun',
   },
 }

@@ -2,7 +2,6 @@ export default {
   predict: 'Predict',
   mute: 'Silenciar',
   unmute: 'Ativar som',
-  muted: 'Sem som',
   masterGain: 'Ganho geral',
   gainDown: 'Baixar o ganho em 1 dB',
   gainUp: 'Subir o ganho em 1 dB',
@@ -20,6 +19,7 @@ export default {
     noDevice: 'sem dispositivo de áudio',
     paused: 'em pausa',
     holdingBack: 'segurando {{db}} dB',
+    stopped: 'áudio parado',
   },
   meters: {
     clip: 'Clip',
@@ -35,12 +35,12 @@ export default {
     off: 'Os notches estão desligados',
     notListening: 'Sem escuta',
     maxDepth: 'máx. {{db}}',
-    previous: 'Notch anterior',
-    next: 'Próximo notch',
     phase: {
       new: 'novo',
       held: 'mantido',
       releasing: 'liberando',
     },
+    pin: 'Notch fixado',
+    nonePinned: 'nenhum',
   },
 }

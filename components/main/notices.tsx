@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react'
+
+import { FirstRunHint } from '@/components/first-run/first-run-hint'
+import { StorageBanner } from '@/components/storage/storage-banner'
+
+/** These come and go during a service. They take their room from the notches, so no control moves. */
+export function Notices(): ReactElement {
+  return (
+    <>
+      <StorageBanner />
+      <FirstRunHint />
+    </>
+  )
+}

@@ -1,0 +1,98 @@
+const LABEL_WIDTH = 55
+const MARGIN = 4
+const FINGER = 44
+const TIGHT_ROW = 34
+/** With few notches the labels grow, up to this much, to be read from further away. */
+const MOST_GROWTH = 1.25
+
+export interface LabelBox {
+  left: number
+  top: number
+  width: number
+  height: number
+}
+
+export interface LabelLayout {
+  /** In a row over their bars, or else in a readout below the plot. */
+  overBars: boolean
+  boxes: LabelBox[]
+  height: number
+  textScale: number
+}
+
+/**
+ * Centres for a row of equal labels, as near to their sorted targets as they can be without
+ * overlapping or leaving 0..length. Labels that collide move as a block, centred on their targets.
+ */
+function spread(targets: number[], labelWidth: number, length: number): number[] {
+  const blocks: { count: number; wishes: number }[] = []
+  const startOf = ({ count, wishes }: (typeof blocks)[number]): number =>
+    Math.max(0, Math.min(length - count * labelWidth, wishes / count))
+
+  for (const target of targets) {
+    let block = { count: 1, wishes: target - labelWidth / 2 }
+    for (let last = blocks.at(-1); last; last = blocks.at(-1)) {
+      const lastWidth = last.count * labelWidth
+      if (startOf(last) + lastWidth <= startOf(block)) break
+      blocks.pop()
+      block = {
+        count: last.count + block.count,
+        wishes: last.wishes + block.wishes - block.count * lastWidth,
+      }
+    }
+    blocks.push(block)
+  }
+  return blocks.flatMap((block) =>
+    Array.from({ length: block.count }, (_, place) => startOf(block) + (place + 0.5) * labelWidth)
+  )
+}
+
+interface Room {
+  width: number
+  /** The least that the text may be scaled by, from the reader's text size. */
+  textScale: number
+  /** Whether readout rows may be a finger high. */
+  tall: boolean
+}
+
+/** Places a label for each bar, given the bars' sorted positions. It depends on no depth. */
+export function layOutLabels(xs: number[], { width, textScale: least, tall }: Room): LabelLayout {
+  const length = width - 2 * MARGIN
+  const mostColumns = Math.max(1, Math.floor(length / (LABEL_WIDTH * least)))
+  const rows = Math.max(1, Math.ceil(xs.length / mostColumns))
+  const columns = Math.max(1, Math.ceil(xs.length / rows))
+  const roomToGrow = length / columns / LABEL_WIDTH
+
+  if (rows === 1) {
+    const textScale = Math.min(least * MOST_GROWTH, roomToGrow)
+    const size = { width: LABEL_WIDTH * textScale, height: FINGER * least }
+    const centres = spread(
+      xs.map((x) => x - MARGIN),
+      size.width,
+      length
+    )
+    const boxes = centres.map((centre) => ({
+      ...size,
+      top: 0,
+      left: MARGIN + centre - size.width / 2,
+    }))
+    return { overBars: true, boxes, height: size.height, textScale }
+  }
+
+  const size = { width: length / columns, height: (tall ? FINGER : TIGHT_ROW) * least }
+  const boxes = xs.map((_, position) => ({
+    ...size,
+    left: MARGIN + (position % columns) * size.width,
+    top: Math.floor(position / columns) * size.height,
+  }))
+  const textScale = Math.min(least * (tall ? MOST_GROWTH : 1.08), roomToGrow)
+  return { overBars: false, boxes, height: rows * size.height, textScale }
+}
+
+/** The position of the label under a point, or `null`. */
+export function labelAt(boxes: LabelBox[], x: number, y: number): number | null {
+  const position = boxes.findIndex(
+    ({ left, top, width, height }) => x >= left && x < left + width && y >= top && y < top + height
+  )
+  return position < 0 ? null : position
+}

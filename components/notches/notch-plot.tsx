@@ -1,0 +1,95 @@
+import { useMemo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
+
+import { adjustable } from '@/components/ui/accessibility'
+import type { ShownNotch } from '@/lib/engine'
+import { useColors } from '@/lib/theme'
+
+import type { LabelBox } from './label-layout'
+import { NotchBars } from './notch-bars'
+import { NotchTooltip } from './notch-tooltip'
+import { PlotGrid } from './plot-grid'
+import { barWidthFor, plotAreaIn } from './plot-scale'
+import { TapArea } from './tap-area'
+import { useNotchWords } from './use-notch-words'
+
+/** Enough for the six lines of the depth scale to stay apart. */
+const LEAST_HEIGHT = 116
+const BARS_ACROSS = 30
+
+interface NotchPlotProps {
+  width: number
+  notches: ShownNotch[]
+  xs: number[]
+  /** The labels just above, to be joined to their bars. */
+  labelsAbove: LabelBox[]
+  pinned: number | null
+  onTap: (x: number) => void
+  onPin: (position: number | null) => void
+}
+
+export function NotchPlot({
+  width,
+  notches,
+  xs,
+  labelsAbove,
+  pinned,
+  onTap,
+  onPin,
+}: NotchPlotProps): ReactElement {
+  const { t } = useTranslation('main')
+  const colors = useColors()
+  const wordsFor = useNotchWords()
+  const [height, setHeight] = useState(LEAST_HEIGHT)
+  const area = useMemo(() => plotAreaIn(width, height), [width, height])
+  const barWidth = barWidthFor(xs, Math.round(area.width / BARS_ACROSS))
+  const leaders = labelsAbove.map(
+    (box, position) => `M${box.left + box.width / 2} 0L${xs[position]} ${area.top}`
+  )
+
+  // To a keyboard or a screen reader the plot is a slider over the bars, with "none" at its foot.
+  const place = pinned === null ? 0 : pinned + 1
+  const stepping = adjustable({
+    label: t('notches.pin'),
+    value: place,
+    valueText: pinned === null ? t('notches.nonePinned') : wordsFor(notches[pinned]).spoken,
+    min: 0,
+    max: notches.length,
+    onStep: (steps) => {
+      const next = Math.min(notches.length, place + steps)
+      onPin(next > 0 ? next - 1 : null)
+    },
+  })
+
+  return (
+    <TapArea onTap={onTap}>
+      <View
+        testID="notch-plot"
+        style={{ flexGrow: 1, minHeight: LEAST_HEIGHT }}
+        onLayout={({ nativeEvent }) => setHeight(Math.max(LEAST_HEIGHT, nativeEvent.layout.height))}
+        {...(notches.length > 0 && stepping)}
+      >
+        <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
+          <Svg width={width} height={height}>
+            <PlotGrid area={area} />
+            <Path d={leaders.join('')} stroke={colors.outline} />
+            {pinned !== null && (
+              <Path
+                d={`M${xs[pinned]} ${area.top}v${area.height}`}
+                stroke={colors.ink}
+                strokeWidth={barWidth + 6}
+                opacity={0.16}
+              />
+            )}
+            <NotchBars area={area} barWidth={barWidth} />
+          </Svg>
+          {pinned !== null && (
+            <NotchTooltip words={wordsFor(notches[pinned])} x={xs[pinned]} area={area} />
+          )}
+        </View>
+      </View>
+    </TapArea>
+  )
+}
