@@ -1,5 +1,4 @@
 export default {
   title: 'Sprache',
-  current: 'Sprache: {{name}}',
   note: 'Der Ton läuft beim Wechsel weiter.',
 }

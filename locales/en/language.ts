@@ -1,5 +1,4 @@
 export default {
   title: 'Language',
-  current: 'Language: {{name}}',
   note: 'The sound carries on while you switch.',
 }

@@ -1,5 +1,4 @@
 export default {
   title: 'Idioma',
-  current: 'Idioma: {{name}}',
   note: 'El sonido no se interrumpe al cambiar.',
 }

@@ -1,5 +1,4 @@
 export default {
   title: 'Idioma',
-  current: 'Idioma: {{name}}',
   note: 'O som continua durante a troca.',
 }

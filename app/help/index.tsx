@@ -1,0 +1,1 @@
+export { HelpIndex as default } from '@/components/help/help-index'
