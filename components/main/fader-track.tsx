@@ -84,7 +84,7 @@ export function FaderTrack({ gainDb, heldBackDb, disabled }: FaderTrackProps): R
         <View className="absolute">{length > 0 && <Scale length={length} />}</View>
         <View className="absolute inset-x-3 top-[13px] h-1.5 flex-row overflow-hidden rounded-full bg-line">
           <View className="bg-accent" style={{ width: reachedAt }} />
-          <View className="my-0.5 bg-warn" style={{ width: capAt - reachedAt }} />
+          <View className="my-px bg-hot" style={{ width: capAt - reachedAt }} />
         </View>
         <View
           className="absolute top-0 h-8 items-center justify-center rounded bg-ink"

@@ -14,11 +14,11 @@ const LEVEL: MeterScale = {
   toDb: 0,
   zones: [
     { color: 'sage', upToDb: -12 },
-    { color: 'warn', upToDb: -4 },
+    { color: 'hot', upToDb: -4 },
     { color: 'danger', upToDb: 0 },
   ],
 }
-const REDUCTION: MeterScale = { fromDb: 0, toDb: 15, zones: [{ color: 'warn', upToDb: 15 }] }
+const REDUCTION: MeterScale = { fromDb: 0, toDb: 15, zones: [{ color: 'hot', upToDb: 15 }] }
 
 interface MeterRowProps {
   source: MeterSource

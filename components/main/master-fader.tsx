@@ -20,48 +20,71 @@ function nudge(byDb: number): void {
   changeChain({ masterGainDb: snapGain(useSettings.getState().lastState.masterGainDb + byDb) })
 }
 
+function useWrittenGain(): string {
+  const gainDb = useSettings((settings) => settings.lastState.masterGainDb)
+  return useFormat().db(gainDb, { digits: 1, signed: true })
+}
+
+/** The part that follows the gain, kept apart so that a drag renders nothing else. */
 function Fader({ disabled }: { disabled: boolean }): ReactElement {
   const { t } = useTranslation('main')
-  const format = useFormat()
   const gainDb = useSettings((settings) => settings.lastState.masterGainDb)
   const heldBackDb = useHeldBackDb()
-  const written = format.db(gainDb, { digits: 1, signed: true })
   return (
     <View
       testID="fader"
-      className={cn('flex-1 gap-0.5 rounded-sm', disabled && 'opacity-40')}
+      className={cn('flex-1 rounded-sm', disabled && 'opacity-40')}
       {...adjustable({
         label: t('masterGain'),
         value: gainDb,
-        valueText: written,
+        valueText: useWrittenGain(),
         min: MIN_GAIN_DB,
         max: MAX_GAIN_DB,
         disabled,
         onStep: (steps) => nudge(steps * GAIN_STEP_DB),
       })}
     >
-      <View className="flex-row flex-wrap items-baseline justify-between px-1">
-        <Text variant="muted" className="font-medium">
-          {t('masterGain')}
-        </Text>
-        <Text variant="number" className="font-semibold text-lg leading-[1.375rem]">
-          {written}
-        </Text>
-      </View>
       <FaderTrack gainDb={gainDb} heldBackDb={heldBackDb} disabled={disabled} />
     </View>
+  )
+}
+
+function Figure(): ReactElement {
+  return (
+    <Text variant="number" className="font-semibold text-lg leading-[1.375rem]">
+      {useWrittenGain()}
+    </Text>
   )
 }
 
 export function MasterFader(): ReactElement {
   const { t } = useTranslation('main')
   const disabled = !useCanProcess()
-  const button = { variant: 'outline', className: 'mb-2.5', disabled } as const
   return (
-    <View className="flex-row items-end gap-1.5">
-      <IconButton icon={Minus} label={t('gainDown')} onPress={() => nudge(-1)} {...button} />
-      <Fader disabled={disabled} />
-      <IconButton icon={Plus} label={t('gainUp')} onPress={() => nudge(1)} {...button} />
+    <View className="gap-1">
+      <View aria-hidden className="flex-row items-baseline justify-between gap-2">
+        <Text variant="label" className="shrink text-sm">
+          {t('masterGain')}
+        </Text>
+        <Figure />
+      </View>
+      <View className="flex-row items-start gap-1.5">
+        <IconButton
+          icon={Minus}
+          variant="outline"
+          label={t('gainDown')}
+          disabled={disabled}
+          onPress={() => nudge(-1)}
+        />
+        <Fader disabled={disabled} />
+        <IconButton
+          icon={Plus}
+          variant="outline"
+          label={t('gainUp')}
+          disabled={disabled}
+          onPress={() => nudge(1)}
+        />
+      </View>
     </View>
   )
 }

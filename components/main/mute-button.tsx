@@ -20,7 +20,7 @@ export function MuteButton(): ReactElement {
       disabled={disabled}
       onPress={toggleMute}
       className={cn(
-        'w-[5.25rem] max-w-full items-center justify-center gap-0.5 rounded-lg border px-1 py-1 active:opacity-70',
+        'grow basis-[4.75rem] items-center justify-center gap-0.5 rounded-lg border px-1 py-1 active:opacity-70',
         muted ? 'border-danger bg-danger' : 'border-outline bg-card',
         disabled && 'opacity-40'
       )}

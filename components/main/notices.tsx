@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { DeviceBanners } from '@/components/devices/device-banners'
 import { FirstRunHint } from '@/components/first-run/first-run-hint'
 import { StorageBanner } from '@/components/storage/storage-banner'
 
@@ -7,6 +8,7 @@ import { StorageBanner } from '@/components/storage/storage-banner'
 export function Notices(): ReactElement {
   return (
     <>
+      <DeviceBanners />
       <StorageBanner />
       <FirstRunHint />
     </>

@@ -39,7 +39,7 @@ export function PredictStatus(): ReactElement {
     <Link asChild href={helpHref(heldBackDb > 0 ? 'holdingBack' : STATUS_TOPICS[line])}>
       <Pressable
         accessibilityHint={t('common:help')}
-        className="min-h-11 shrink grow basis-[5rem] flex-row items-center rounded-md pl-1 active:opacity-60"
+        className="min-h-11 shrink grow-[4] basis-[6.5rem] flex-row items-center rounded-md py-0.5 pl-2.5 pr-1 active:opacity-60"
       >
         <View className="flex-1">
           <Text

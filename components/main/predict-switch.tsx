@@ -21,7 +21,7 @@ export function PredictSwitch(): ReactElement {
       onCheckedChange={setPredict}
       disabled={!useCanProcess()}
       className={cn(
-        'min-w-[88px] items-center justify-center gap-1 rounded-lg border px-2 py-2',
+        '-m-px min-w-[5rem] grow items-center justify-center gap-0.5 rounded-lg border px-2 py-1',
         on ? 'border-go bg-go' : 'border-outline bg-card'
       )}
     >

@@ -27,7 +27,7 @@ export function StageSwitches(): ReactElement {
   const clarityOn = useSettings((settings) => isClarityChainOn(settings.lastState))
   const limiterOn = useSettings((settings) => settings.lastState.limiterOn)
   return (
-    <View className="flex-row flex-wrap border-t border-line">
+    <View className="flex-row flex-wrap">
       <StageSwitch
         label={t('clarityChain')}
         checked={clarityOn}

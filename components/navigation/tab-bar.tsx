@@ -54,7 +54,7 @@ export function TabBar({ state, navigation, rail, insets }: TabBarProps): ReactE
               aria-selected={selected}
               onPress={open}
               className={cn(
-                'min-h-[52px] items-center justify-center gap-0.5 px-1 py-1 active:opacity-60',
+                'min-h-12 items-center justify-center px-1 py-1 active:opacity-60',
                 rail ? 'min-w-16' : 'flex-1'
               )}
               {...keyHandlers({ ' ': open })}

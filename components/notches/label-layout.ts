@@ -1,4 +1,6 @@
 const LABEL_WIDTH = 55
+/** Labels grow only into room beyond this, so that growing never crowds them. */
+const EASY_WIDTH = 61
 const MARGIN = 4
 const FINGER = 44
 const TIGHT_ROW = 34
@@ -51,7 +53,7 @@ interface Room {
   width: number
   /** The least that the text may be scaled by, from the reader's text size. */
   textScale: number
-  /** Whether readout rows may be a finger high. */
+  /** Whether there is height for rows as high as a finger. */
   tall: boolean
 }
 
@@ -61,11 +63,14 @@ export function layOutLabels(xs: number[], { width, textScale: least, tall }: Ro
   const mostColumns = Math.max(1, Math.floor(length / (LABEL_WIDTH * least)))
   const rows = Math.max(1, Math.ceil(xs.length / mostColumns))
   const columns = Math.max(1, Math.ceil(xs.length / rows))
-  const roomToGrow = length / columns / LABEL_WIDTH
+  const roomToGrow = Math.max(least, length / columns / EASY_WIDTH)
 
   if (rows === 1) {
     const textScale = Math.min(least * MOST_GROWTH, roomToGrow)
-    const size = { width: LABEL_WIDTH * textScale, height: FINGER * least }
+    const size = {
+      width: Math.min(length / columns, EASY_WIDTH * textScale),
+      height: (tall ? FINGER : TIGHT_ROW + 2) * least,
+    }
     const centres = spread(
       xs.map((x) => x - MARGIN),
       size.width,

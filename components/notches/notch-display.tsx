@@ -52,7 +52,7 @@ export function NotchDisplay({ width }: { width: number }): ReactElement {
         width={width}
         notches={notches}
         xs={xs}
-        labelsAbove={labels.overBars ? labels.boxes : []}
+        labelsAbove={labels.overBars ? labels.boxes : null}
         pinned={pinned}
         onTap={(x) => pin(pickBar(xs, x, pinned))}
         onPin={pin}

@@ -11,20 +11,19 @@ import type { LabelBox } from './label-layout'
 import { NotchBars } from './notch-bars'
 import { NotchTooltip } from './notch-tooltip'
 import { PlotGrid } from './plot-grid'
-import { barWidthFor, plotAreaIn } from './plot-scale'
+import { barWidthAt, plotAreaIn } from './plot-scale'
 import { TapArea } from './tap-area'
 import { useNotchWords } from './use-notch-words'
 
 /** Enough for the six lines of the depth scale to stay apart. */
 const LEAST_HEIGHT = 116
-const BARS_ACROSS = 30
 
 interface NotchPlotProps {
   width: number
   notches: ShownNotch[]
   xs: number[]
   /** The labels just above, to be joined to their bars. */
-  labelsAbove: LabelBox[]
+  labelsAbove: LabelBox[] | null
   pinned: number | null
   onTap: (x: number) => void
   onPin: (position: number | null) => void
@@ -43,11 +42,13 @@ export function NotchPlot({
   const colors = useColors()
   const wordsFor = useNotchWords()
   const [height, setHeight] = useState(LEAST_HEIGHT)
-  const area = useMemo(() => plotAreaIn(width, height), [width, height])
-  const barWidth = barWidthFor(xs, Math.round(area.width / BARS_ACROSS))
-  const leaders = labelsAbove.map(
-    (box, position) => `M${box.left + box.width / 2} 0L${xs[position]} ${area.top}`
-  )
+  const underLabels = labelsAbove !== null
+  const area = useMemo(() => plotAreaIn(width, height, underLabels), [width, height, underLabels])
+  const bend = area.top * 0.7
+  const leaders = (labelsAbove ?? []).map((box, position) => {
+    const [from, to] = [box.left + box.width / 2, xs[position]]
+    return `M${from} 0C${from} ${bend} ${to} ${area.top - bend} ${to} ${area.top}`
+  })
 
   // To a keyboard or a screen reader the plot is a slider over the bars, with "none" at its foot.
   const place = pinned === null ? 0 : pinned + 1
@@ -74,16 +75,16 @@ export function NotchPlot({
         <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
           <Svg width={width} height={height}>
             <PlotGrid area={area} />
-            <Path d={leaders.join('')} stroke={colors.outline} />
+            <Path d={leaders.join('')} stroke={colors.outline} fill="none" />
             {pinned !== null && (
               <Path
                 d={`M${xs[pinned]} ${area.top}v${area.height}`}
                 stroke={colors.ink}
-                strokeWidth={barWidth + 6}
+                strokeWidth={barWidthAt(xs, pinned, area) + 6}
                 opacity={0.16}
               />
             )}
-            <NotchBars area={area} barWidth={barWidth} />
+            <NotchBars area={area} />
           </Svg>
           {pinned !== null && (
             <NotchTooltip words={wordsFor(notches[pinned])} x={xs[pinned]} area={area} />

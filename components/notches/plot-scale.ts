@@ -12,9 +12,11 @@ export interface PlotArea {
   height: number
 }
 
-/** Leaves room for the depth scale on the left and the frequencies below. */
-export function plotAreaIn(width: number, height: number): PlotArea {
-  return { left: 40, top: 10, width: width - 40 - 16, height: height - 10 - 24 }
+/** Leaves room for the scales, and on top for the lines from any labels down to their bars. */
+export function plotAreaIn(width: number, height: number, underLabels = false): PlotArea {
+  const roomy = height >= 150
+  const top = underLabels && roomy ? 24 : 10
+  return { left: 40, top, width: width - 40 - 18, height: height - top - (roomy ? 28 : 23) }
 }
 
 export function xOf(area: PlotArea, freqHz: number): number {
@@ -28,8 +30,11 @@ export function yOf(area: PlotArea, depthDb: number): number {
   return area.top + area.height * Math.min(1, Math.max(0, depthDb / DEEPEST_DB))
 }
 
-/** As wide as the bars can be while the closest two, at these sorted positions, stay apart. */
-export function barWidthFor(xs: number[], widest: number): number {
-  const closest = Math.min(...xs.slice(1).map((x, before) => x - xs[before]))
-  return Math.min(widest, Math.max(2, Math.floor(closest - 1)))
+/** A bar thins out in a crowd, so that it stays apart from the neighbours in these sorted places. */
+export function barWidthAt(xs: number[], position: number, area: PlotArea): number {
+  'worklet'
+  const widest = Math.min(14, area.width / (xs.length > 12 ? 56 : 34))
+  const before = position > 0 ? xs[position] - xs[position - 1] : Infinity
+  const after = position < xs.length - 1 ? xs[position + 1] - xs[position] : Infinity
+  return Math.max(2, Math.floor(Math.min(widest, before - 1.5, after - 1.5)))
 }

@@ -13,12 +13,20 @@ interface ChipProps extends Omit<ComponentProps<typeof Pressable>, 'children'> {
   label: string
   selected?: boolean
   icon?: LucideIcon
+  /** Two short lines and no icon, so that five fit across a phone. */
+  stacked?: boolean
+}
+
+/** Breaks after the first slash or hyphen, or else at the first space. */
+function onTwoLines(label: string): string {
+  return label.replace(/([/-])| /, '$1\n')
 }
 
 export function Chip({
   label,
   selected = false,
   icon,
+  stacked,
   className,
   ...props
 }: ChipProps): ReactElement {
@@ -26,18 +34,26 @@ export function Chip({
   return (
     <Pressable
       role="button"
+      aria-label={label}
       className={cn(
-        'min-h-11 flex-row items-center gap-1.5 rounded-md border px-3 active:opacity-70',
-        selected ? 'border-accent bg-accent-soft' : 'border-line bg-card',
+        'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-md active:opacity-70',
+        selected ? 'border-2 border-accent bg-accent-soft' : 'border border-line bg-card',
+        stacked ? ['grow', selected ? 'px-1' : 'px-[5px]'] : 'px-3',
         props.disabled && 'opacity-40',
         className
       )}
       {...pressedState(selected)}
       {...props}
     >
-      {glyph && <Icon as={glyph} size={16} color={selected ? 'accent' : 'muted'} />}
-      <Text variant="label" numberOfLines={1} className={cn('text-sm', selected && 'text-accent')}>
-        {label}
+      {glyph && !stacked && <Icon as={glyph} size={16} color={selected ? 'accent' : 'muted'} />}
+      <Text
+        variant="label"
+        className={cn(
+          stacked ? 'text-center text-[0.8125rem] leading-[1rem]' : 'text-sm',
+          selected && 'text-accent'
+        )}
+      >
+        {stacked ? onTwoLines(label) : label}
       </Text>
     </Pressable>
   )
