@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next'
 
 import { HelpLink } from '@/components/help/help-link'
 import { PermissionBanner } from '@/components/permission/permission-banner'
-import { Button } from '@/components/ui/button'
+import { IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { refreshDevices, useDevices, useEngineStore } from '@/lib/engine'
 
-import { TroubleBanner } from './trouble-banner'
 import { InputCard } from './input-card'
 import { OutputCard } from './output-card'
 import { SampleRateCard } from './sample-rate-card'
+import { TroubleBanner } from './trouble-banner'
 
 function refresh(): void {
   refreshDevices().catch((error: Error) => useEngineStore.setState({ startError: error.message }))
@@ -23,7 +23,16 @@ export function DevicesScreen(): ReactElement {
   useEffect(refresh, [])
 
   return (
-    <Screen back title={t('main:audioDevices')} actions={<HelpLink topic="devices" />}>
+    <Screen
+      back
+      title={t('main:audioDevices')}
+      actions={
+        <>
+          <IconButton icon={RefreshCw} label={t('refresh')} onPress={refresh} />
+          <HelpLink topic="devices" />
+        </>
+      }
+    >
       <PermissionBanner />
       <TroubleBanner />
       {devices && (
@@ -33,7 +42,6 @@ export function DevicesScreen(): ReactElement {
           <SampleRateCard convertsRate={devices.convertsRate} />
         </>
       )}
-      <Button variant="outline" icon={RefreshCw} label={t('refresh')} onPress={refresh} />
     </Screen>
   )
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
+import { ListRow } from '@/components/ui/list-row'
 import { RadioList } from '@/components/ui/radio-list'
 import { Text } from '@/components/ui/text'
 import { useEngineStatus } from '@/lib/engine'
@@ -21,15 +22,22 @@ export function OutputCard({ devices }: { devices: DeviceList }): ReactElement {
 
   return (
     <Card title={t('output')} description={canChooseOutput ? undefined : t('fixedOutput')}>
-      <RadioList
-        label={t('output')}
-        value={savedId ?? AUTOMATIC}
-        options={options.map((option) => ({
-          ...option,
-          disabled: !canChooseOutput && option.value !== AUTOMATIC,
-        }))}
-        onChange={(value) => updateSettings({ outputDeviceId: value === AUTOMATIC ? null : value })}
-      />
+      {canChooseOutput ? (
+        <RadioList
+          label={t('output')}
+          value={savedId ?? AUTOMATIC}
+          options={options}
+          onChange={(value) =>
+            updateSettings({ outputDeviceId: value === AUTOMATIC ? null : value })
+          }
+        />
+      ) : (
+        options
+          .filter(({ value }) => value !== AUTOMATIC)
+          .map(({ value, label, description, badge }) => (
+            <ListRow key={value} title={label} description={description} value={badge} />
+          ))
+      )}
       <Button
         variant="outline"
         icon={Volume2}
