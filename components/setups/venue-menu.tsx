@@ -42,7 +42,7 @@ export function VenueMenu({ className }: { className?: string }): ReactElement {
           numberOfLines={1}
           className={cn('shrink text-sm', chosen && 'text-accent')}
         >
-          {chosen ?? t('venue')}
+          {t('venue')}
         </Text>
         <Icon as={ChevronDown} size={16} color={chosen ? 'accent' : 'muted'} />
       </Pressable>

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { PRESETS_FORMAT } from '@/lib/presets/schema'
 import { DEFAULT_SETTINGS, SETTINGS_FORMAT } from '@/lib/settings/schema'

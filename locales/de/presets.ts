@@ -9,7 +9,7 @@ export default {
   newTitle: 'Neues Preset',
   newHint: 'Speichert alle Regler, wie sie jetzt stehen, auch den Master-Gain.',
   name: 'Name',
-  updated: 'Geändert am {{date}}',
+  updated: 'Stand {{date}}',
   apply: 'Anwenden',
   active: 'Aktiv',
   actionOn: '{{action}}: {{name}}',

@@ -11,7 +11,7 @@ export default {
   names: {
     speech: 'Rede/Predigt',
     singing: 'Live-Gesang',
-    handheld: 'Handmikrofon',
+    handheld: 'Hand-Mikro',
     headset: 'Headset/Lavalier',
     maximumSafety: 'Maximale Sicherheit',
     conferenceRoom: 'Konferenzraum',
@@ -23,7 +23,7 @@ export default {
   about: {
     speech: 'Eine klare, gleichmäßige Stimme am Pult.',
     singing: 'Natürliche Dynamik; die Notches schonen gehaltene Töne.',
-    handheld: 'Folgt einem bewegten Mikrofon und nimmt Nahbesprechungsbässe zurück.',
+    handheld: 'Folgt einem bewegten Mikrofon und nimmt dröhnende Bässe zurück.',
     headset: 'Mehr Notches für kleine Mikrofone, die schnell koppeln.',
     maximumSafety: 'Bei starker Rückkopplung. Schaltet Predict ein und macht nie lauter.',
     conferenceRoom: 'Tischmikrofone und nahe Lautsprecher.',
