@@ -3,7 +3,7 @@ import { createServer } from 'node:http'
 
 import serve from 'serve-handler'
 
-const port = process.env.PORT || '8080'
+const port = process.env.PORT || '4848'
 if (!/^\d+$/.test(port) || Number(port) > 65535) {
   console.error(`PORT is "${port}". Use a number from 1 to 65535.`)
   process.exit(1)
