@@ -18,6 +18,8 @@ else
 fi
 export LINTER_BIN PATH=$LLVM_BIN:$PWD/node_modules/.bin:$PATH
 export BUILD_DIR=${BUILD_DIR:-$PWD/build}
+export JOBS=${JOBS:-$(node -p 'os.availableParallelism()')}
+export CMAKE_BUILD_PARALLEL_LEVEL=${CMAKE_BUILD_PARALLEL_LEVEL:-$JOBS}
 
 source scripts/lib/install.sh
 

@@ -70,3 +70,53 @@ wasm-ld | have wasm-ld | lld-19 | lld
 C++ for WebAssembly | compiles vector --target=wasm32-wasi && test -f "$(clang --target=wasm32-wasi -print-libgcc-file-name)" | wasi-libc libc++-19-dev-wasm32 libc++abi-19-dev-wasm32 libclang-rt-19-dev-wasm32 | wasi-libc wasi-runtimes
 TOOLS
 }
+
+need_audio_libraries() {
+  need <<'TOOLS'
+libsndfile    | test -f "$PREFIX/include/sndfile.h"          | libsndfile1-dev    | libsndfile
+SpeexDSP      | test -f "$PREFIX/include/speex/speex_echo.h" | libspeexdsp-dev    | speexdsp
+nlohmann/json | test -f "$PREFIX/include/nlohmann/json.hpp"  | nlohmann-json3-dev | nlohmann-json
+TOOLS
+}
+
+need_sanitizers() {
+  need <<'TOOLS'
+Sanitizers | compiles sanitizer/asan_interface.h | libclang-rt-19-dev llvm-19 | llvm
+TOOLS
+}
+
+need_aarch64_emulator() {
+  need <<'TOOLS'
+C++ for aarch64 | compiles vector --target=aarch64-linux-gnu | g++-aarch64-linux-gnu | -
+lld             | have ld.lld                                | lld-19                | lld
+QEMU            | have qemu-aarch64                          | qemu-user             | -
+TOOLS
+}
+
+need_linters() {
+  need <<'TOOLS'
+clang-format | test -x "$LINTER_BIN/clang-format" | clang-format-19 | llvm@19
+clang-tidy   | test -x "$LINTER_BIN/clang-tidy"   | clang-tidy-19   | llvm@19
+ShellCheck   | have shellcheck                    | shellcheck      | shellcheck
+TOOLS
+}
+
+need_jdk() {
+  need <<'TOOLS'
+JDK | javac -version | default-jdk-headless | openjdk
+TOOLS
+}
+
+need_browser() {
+  need <<'TOOLS'
+flac   | have flac    | flac    | flac
+Python | have python3 | python3 | python
+TOOLS
+  # Ubuntu's Chromium is a snap, which cannot read the tests' files; Playwright's own is used there.
+  if grep -qsx ID=debian /etc/os-release; then
+    need <<<'Chromium | have chromium | chromium fonts-noto-color-emoji | -'
+  elif [[ ! -x $(node -p 'require("playwright-core").chromium.executablePath()') ]]; then
+    playwright install --with-deps --no-shell chromium ||
+      fail 'Could not install Chromium. Run: npx playwright install --with-deps chromium'
+  fi
+}
