@@ -16,7 +16,12 @@ export function SetupLabel({ className }: { className?: string }): ReactElement 
   return (
     <View accessible className={cn('min-w-0 shrink flex-row items-baseline gap-2', className)}>
       <Text variant="eyebrow">{t('current')}</Text>
-      <Text testID="setup-label" variant="label" numberOfLines={1} className="shrink text-sm">
+      <Text
+        testID="setup-label"
+        variant="label"
+        numberOfLines={2}
+        className="shrink text-sm leading-[1rem]"
+      >
         {typeof setup === 'string' ? t(setup) : nameOf(setup)}
       </Text>
     </View>

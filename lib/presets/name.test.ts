@@ -10,6 +10,7 @@ test.each([
   ['Église', 'E\u0301GLISE'],
   ['Straße', 'STRASSE'],
   ['Hall', 'Ｈａｌｌ'],
+  ['Hall', 'Hall\0'],
   ['Hall', '\u200eHall\u200b'],
   ["St Mary's", 'St Mary’s'],
   ['❤', '❤\ufe0f'],

@@ -8,9 +8,12 @@ export type NameProblem = 'nameEmpty' | 'nameTooLong' | 'nameTaken'
 /** Soft hyphens, zero-width and direction marks, and emoji style selectors. */
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\ufe0e|\ufe0f/g
 
-/** The name as it is stored: one line, single spaces, trimmed. */
+/** The name as it is stored: one trimmed line, with single spaces and no control characters. */
 export function cleanName(typed: string): string {
-  return typed.replace(/\s+/g, ' ').trim().normalize('NFC')
+  return typed
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize('NFC')
 }
 
 /** Equal for names that differ only in case, spacing, Unicode form or the keyboard's apostrophe. */
