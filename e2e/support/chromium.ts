@@ -1,18 +1,20 @@
 import { existsSync } from 'node:fs'
+import path from 'node:path'
 
 import type { LaunchOptions } from '@playwright/test'
 
-const DEBIAN_CHROMIUM = '/usr/bin/chromium'
+const executablePath = process.env
+  .PATH!.split(path.delimiter)
+  .map((folder) => path.join(folder, 'chromium'))
+  .find(existsSync)
 
-/** Debian's Chromium, or else Playwright's own, with a fake microphone that loops `wav`. */
+/** The Chromium on PATH, or else Playwright's own, with a fake microphone that loops `wav`. */
 export function chromiumOptions({
   wav,
   allowMicrophone = true,
 }: { wav?: string; allowMicrophone?: boolean } = {}): LaunchOptions {
   return {
-    ...(existsSync(DEBIAN_CHROMIUM)
-      ? { executablePath: DEBIAN_CHROMIUM }
-      : { channel: 'chromium' }),
+    ...(executablePath ? { executablePath } : { channel: 'chromium' }),
     args: [
       '--use-fake-device-for-media-stream',
       allowMicrophone ? '--auto-accept-camera-and-microphone-capture' : '--deny-permission-prompts',

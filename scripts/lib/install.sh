@@ -112,9 +112,9 @@ need_browser() {
 flac   | have flac    | flac    | flac
 Python | have python3 | python3 | python
 TOOLS
-  # Ubuntu's Chromium is a snap, which cannot read the tests' files; Playwright's own is used there.
-  if grep -qsx ID=debian /etc/os-release; then
-    need <<<'Chromium | have chromium | chromium fonts-noto-color-emoji | -'
+  # Ubuntu packages Chromium only as a snap, so there and on macOS Playwright fetches its own.
+  if have chromium || grep -qsx ID=debian /etc/os-release; then
+    need <<<'Chromium | have chromium | chromium | -'
   elif [[ ! -x $(node -p 'require("playwright-core").chromium.executablePath()') ]]; then
     playwright install --with-deps --no-shell chromium ||
       fail 'Could not install Chromium. Run: npx playwright install --with-deps chromium'
