@@ -9,6 +9,7 @@ import permission from './permission'
 import presets from './presets'
 import settings from './settings'
 import setups from './setups'
+import system from './system'
 import welcome from './welcome'
 
 export default {
@@ -23,5 +24,6 @@ export default {
   presets,
   settings,
   setups,
+  system,
   welcome,
 }
