@@ -18,8 +18,8 @@ const TICKS_DB = [-60, -48, -42, -36, -30, -24, -18, -12, -6, 0, 6, 12]
 
 /** Moves the gain by as far as the finger moves, wherever it lands, so a touch never jumps it. */
 function drag(length: number, enabled: boolean): PanGesture {
-  let travel = 0
-  let lastX = 0
+  // An object, because Reanimated's compiler gives each callback its own copy of a plain variable.
+  const grip = { travel: 0, x: 0 }
   return Gesture.Pan()
     .runOnJS(true)
     .enabled(enabled)
@@ -27,13 +27,13 @@ function drag(length: number, enabled: boolean): PanGesture {
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-2 * SLOP, 2 * SLOP])
     .onStart(({ absoluteX }) => {
-      travel = travelOf(useSettings.getState().lastState.masterGainDb)
-      lastX = absoluteX
+      grip.travel = travelOf(useSettings.getState().lastState.masterGainDb)
+      grip.x = absoluteX
     })
     .onUpdate(({ absoluteX }) => {
-      travel = Math.min(1, Math.max(0, travel + (absoluteX - lastX) / length))
-      lastX = absoluteX
-      changeChain({ masterGainDb: gainAt(travel) })
+      grip.travel = Math.min(1, Math.max(0, grip.travel + (absoluteX - grip.x) / length))
+      grip.x = absoluteX
+      changeChain({ masterGainDb: gainAt(grip.travel) })
     })
 }
 

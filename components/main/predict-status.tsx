@@ -1,4 +1,4 @@
-import { Link } from 'expo-router'
+import { router } from 'expo-router'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -36,37 +36,37 @@ export function PredictStatus(): ReactElement {
   const [words, figure, rest] = t(`status.${line}`, { db: format.number(cancelDb) }).split(FIGURE)
 
   return (
-    <Link asChild href={helpHref(heldBackDb > 0 ? 'holdingBack' : STATUS_TOPICS[line])}>
-      <Pressable
-        accessibilityHint={t('common:help')}
-        className="min-h-11 shrink grow-[4] basis-[6.5rem] flex-row items-center rounded-md py-0.5 pl-2.5 pr-1 active:opacity-60"
-      >
-        <View className="flex-1">
-          <Text
-            testID="predict-status"
-            variant="number"
-            className={cn('text-base leading-[1.25rem]', INKS[line] ?? 'text-danger')}
-          >
-            {words}
-            {figure !== undefined && (
-              <Text variant="number" className="font-semibold text-[1.375rem] leading-[1.625rem]">
-                {figure.replace(' ', '\u00a0')}
-              </Text>
-            )}
-            {rest}
-          </Text>
-          {heldBackDb > 0 && (
-            <Text
-              testID="holding-back"
-              variant="number"
-              className="text-[0.8125rem] leading-[1rem] text-warn"
-            >
-              {t('status.holdingBack', { db: format.number(heldBackDb) })}
+    <Pressable
+      role="button"
+      onPress={() => router.push(helpHref(heldBackDb > 0 ? 'holdingBack' : STATUS_TOPICS[line]))}
+      accessibilityHint={t('common:help')}
+      className="min-h-11 shrink grow-[4] basis-[6.5rem] flex-row items-center rounded-md py-0.5 pl-2.5 pr-1 active:opacity-60"
+    >
+      <View className="flex-1">
+        <Text
+          testID="predict-status"
+          variant="number"
+          className={cn('text-base leading-[1.25rem]', INKS[line] ?? 'text-danger')}
+        >
+          {words}
+          {figure !== undefined && (
+            <Text variant="number" className="font-semibold text-[1.375rem] leading-[1.625rem]">
+              {figure.replace(' ', '\u00a0')}
             </Text>
           )}
-        </View>
-        <Icon as={ChevronRight} size={16} color="muted" />
-      </Pressable>
-    </Link>
+          {rest}
+        </Text>
+        {heldBackDb > 0 && (
+          <Text
+            testID="holding-back"
+            variant="number"
+            className="text-[0.8125rem] leading-[1rem] text-warn"
+          >
+            {t('status.holdingBack', { db: format.number(heldBackDb) })}
+          </Text>
+        )}
+      </View>
+      <Icon as={ChevronRight} size={16} color="muted" />
+    </Pressable>
   )
 }

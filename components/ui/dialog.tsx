@@ -72,7 +72,7 @@ function Panel({
         >
           <View className="flex-row items-center gap-2 pl-5 pr-2 pt-2">
             <Primitive.Title
-              className="flex-1 py-2 font-serif text-xl text-ink"
+              className="min-w-0 flex-1 py-2 font-serif text-xl text-ink web:break-words"
               role="heading"
               aria-level={2}
             >

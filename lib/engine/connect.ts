@@ -1,3 +1,4 @@
+import { followNotificationText } from '@/lib/notification'
 import { watchPermission } from '@/lib/permission'
 import { followChain } from '@/lib/settings'
 import { audioEngine } from '@/modules/audio-engine'
@@ -38,6 +39,7 @@ export function connectEngine(): () => void {
     followEvents(),
     followMute(),
     followChain((chain, options) => audioEngine.setState(chain, options)),
+    followNotificationText(),
     followSession(),
     watchPermission(audioEngine),
   ]

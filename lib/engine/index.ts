@@ -1,3 +1,4 @@
+export { connectEngine } from './connect'
 export { type MeterSource, needles, useClipping, useHeldPeak } from './meters'
 export { setMuted, setPredict, toggleMute } from './mute'
 export { notchBars, type NotchPhase, type ShownNotch, useNotches } from './notches'

@@ -2,8 +2,16 @@ import { useEffect, type ReactNode } from 'react'
 
 import { connectEngine } from './connect'
 
-/** Mounted once, above every screen, so that moving between screens never touches the audio. */
+let connected = false
+
+/**
+ * Connects the engine, and never lets go: Android can tear the whole interface down and build it
+ * again in the middle of a service, and the sound must not notice.
+ */
 export function EngineProvider({ children }: { children: ReactNode }): ReactNode {
-  useEffect(() => connectEngine(), [])
+  useEffect(() => {
+    if (!connected) connectEngine()
+    connected = true
+  }, [])
   return children
 }

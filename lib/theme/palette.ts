@@ -15,7 +15,7 @@ const light = {
   'on-go': '#ffffff',
   warn: '#7d5200',
   'warn-soft': '#f9e9c0',
-  hot: '#c98500',
+  hot: '#c07c00',
   danger: '#b3202a',
   'on-danger': '#ffffff',
   'danger-soft': '#fbe0dc',
