@@ -15,7 +15,9 @@ export function SetupLabel({ className }: { className?: string }): ReactElement 
   const setup = useActiveSetup()
   return (
     <View accessible className={cn('min-w-0 shrink flex-row items-baseline gap-2', className)}>
-      <Text variant="eyebrow">{t('current')}</Text>
+      <Text variant="eyebrow" className="leading-[0.75rem]">
+        {t('current')}
+      </Text>
       <Text
         testID="setup-label"
         variant="label"
