@@ -58,6 +58,15 @@ export function TroubleBanner(): ReactElement | null {
           onHelp={helpOn('sampleRate')}
         />
       )
+    case 'stopped':
+      return (
+        <Banner
+          tone="warning"
+          title={t('stopped.title')}
+          actions={[{ label: t('stopped.start'), onPress: startEngine }]}
+          onHelp={helpOn('noSound')}
+        />
+      )
     case 'failed':
       return (
         <Banner

@@ -50,6 +50,10 @@ export default {
     title: 'Vom Eingang kommt nichts',
     message: 'Prüfen Sie den Kanal und schließen Sie Apps, die aufnehmen.',
   },
+  stopped: {
+    title: 'Das Audio ist gestoppt',
+    start: 'Starten',
+  },
   failed: {
     title: 'Das Audio konnte nicht starten',
     retry: 'Erneut versuchen',

@@ -49,6 +49,10 @@ export default {
     title: 'Nothing is coming from the input',
     message: 'Check the channel, and close other apps that record.',
   },
+  stopped: {
+    title: 'The audio is stopped',
+    start: 'Start',
+  },
   failed: {
     title: 'The audio could not start',
     retry: 'Try again',

@@ -50,6 +50,10 @@ export default {
     title: 'No llega nada de la entrada',
     message: 'Revise el canal y cierre otras aplicaciones que graben.',
   },
+  stopped: {
+    title: 'El audio está detenido',
+    start: 'Iniciar',
+  },
   failed: {
     title: 'No se pudo iniciar el audio',
     retry: 'Reintentar',

@@ -50,6 +50,10 @@ export default {
     title: 'Rien n’arrive de l’entrée',
     message: 'Vérifiez le canal et fermez les applications qui enregistrent.',
   },
+  stopped: {
+    title: 'L’audio est arrêté',
+    start: 'Démarrer',
+  },
   failed: {
     title: 'L’audio n’a pas pu démarrer',
     retry: 'Réessayer',

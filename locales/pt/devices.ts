@@ -49,6 +49,10 @@ export default {
     title: 'Nada está chegando da entrada',
     message: 'Verifique o canal e feche outros apps que gravam.',
   },
+  stopped: {
+    title: 'O áudio está parado',
+    start: 'Iniciar',
+  },
   failed: {
     title: 'Não foi possível iniciar o áudio',
     retry: 'Tentar de novo',
