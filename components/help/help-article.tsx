@@ -18,6 +18,7 @@ import { isOffered, readArticle } from '@/lib/help/articles'
 import { PROCEDURES, RELATED, type HelpTopic } from '@/lib/help/topics'
 
 import { Emphasis } from './emphasis'
+import { Headline } from './headline'
 import { TopicList } from './topic-list'
 
 const DRAWINGS: Partial<Record<HelpTopic, ComponentType>> = {
@@ -66,16 +67,18 @@ export function HelpArticle({ topic }: { topic: HelpTopic }): ReactElement {
 
   return (
     <Screen
-      title={title}
+      title={t('title')}
       back
       actions={
         <IconButton
           icon={Search}
+          className="-mr-3"
           label={t('search.label')}
           onPress={() => router.dismissTo('/help')}
         />
       }
     >
+      <Headline level={2}>{title}</Headline>
       <Text className="pb-1 text-[1.0625rem] leading-[1.625rem]">
         <Emphasis text={lead} />
       </Text>

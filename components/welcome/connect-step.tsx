@@ -32,18 +32,9 @@ export function ConnectStep({ flow }: StepProps): ReactElement {
       flow={flow}
       primary={choosing && !found ? builtIn : finish}
       secondary={choosing && found ? builtIn : undefined}
+      picture={<DirectWiringDrawing />}
+      detail={granted ? <InputCheck found={found} /> : <PermissionBanner />}
     >
-      <Card>
-        <DirectWiringDrawing />
-        {granted && (
-          <>
-            <Separator />
-            <InputCheck found={found} />
-          </>
-        )}
-      </Card>
-      <PermissionBanner />
-
       {!flow.replay && (
         <Card className="gap-0 py-1">
           {Platform.OS === 'web' && (

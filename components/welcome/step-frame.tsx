@@ -3,7 +3,9 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
+import { Headline } from '@/components/help/headline'
 import { Button, IconButton } from '@/components/ui/button'
+import { Card, Separator } from '@/components/ui/card'
 import { SafeScreen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
@@ -11,6 +13,8 @@ import { useLayout } from '@/lib/theme'
 import type { WelcomeFlow } from '@/lib/welcome/use-welcome-flow'
 
 import { StepProgress } from './step-progress'
+
+const APP_NAME = 'Feedback Suppression'
 
 export interface StepProps {
   flow: WelcomeFlow
@@ -27,11 +31,21 @@ interface StepFrameProps extends StepProps {
   primary?: StepAction
   /** The other way on. */
   secondary?: StepAction
-  children: ReactNode
+  picture?: ReactNode
+  /** Shares the picture's card, or in landscape takes the free space under the words. */
+  detail?: ReactNode
+  children?: ReactNode
 }
 
 /** The page that every step shares: progress, the step's words, its content and the way on. */
-export function StepFrame({ flow, primary, secondary, children }: StepFrameProps): ReactElement {
+export function StepFrame({
+  flow,
+  primary,
+  secondary,
+  picture,
+  detail,
+  children,
+}: StepFrameProps): ReactElement {
   const { t } = useTranslation(['welcome', 'common'])
   const { landscape, compact, wide } = useLayout()
   const column = cn('w-full self-center px-5', landscape ? 'max-w-[960px]' : 'max-w-[560px]')
@@ -39,7 +53,10 @@ export function StepFrame({ flow, primary, secondary, children }: StepFrameProps
 
   return (
     <SafeScreen>
-      <View className={cn(column, 'min-h-12 flex-row items-center justify-between')}>
+      <View className={cn(column, 'min-h-12 flex-row items-center gap-2')}>
+        <Text variant="eyebrow" numberOfLines={1} className="flex-1 text-ink">
+          {APP_NAME}
+        </Text>
         <StepProgress position={flow.position} />
         {flow.replay && (
           <IconButton icon={X} label={t('common:close')} className="-mr-3" onPress={flow.leave} />
@@ -51,25 +68,33 @@ export function StepFrame({ flow, primary, secondary, children }: StepFrameProps
           className={cn(
             column,
             'pb-4',
-            landscape ? 'flex-row items-start gap-8' : compact ? 'gap-4' : 'gap-6 pt-6'
+            landscape ? 'flex-row items-start gap-6' : compact ? 'gap-4' : 'gap-6 pt-6'
           )}
         >
-          <View className={cn('gap-2', landscape && 'flex-1')}>
+          <View className={cn('gap-2', landscape && 'flex-[6]')}>
             <Text variant="eyebrow" className="text-accent">
               {t(`${flow.step}.label`)}
             </Text>
-            <Text
-              variant="display"
-              maxFontSizeMultiplier={1.4}
-              className={compact ? 'text-[28px] leading-[33px]' : 'text-[38px] leading-[43px]'}
-            >
-              {t(`${flow.step}.title`)}
-            </Text>
+            <Headline large={!compact}>{t(`${flow.step}.title`)}</Headline>
             <Text className={cn('text-muted', compact && 'text-[0.9375rem] leading-[1.375rem]')}>
               {t(`${flow.step}.lead`)}
             </Text>
+            {landscape && detail && <View className="pt-1">{detail}</View>}
           </View>
-          <View className={cn('gap-3', landscape && 'flex-1')}>{children}</View>
+          <View className={cn('gap-3', landscape && 'flex-[5]')}>
+            {picture && (
+              <Card>
+                {picture}
+                {!landscape && detail && (
+                  <>
+                    <Separator />
+                    {detail}
+                  </>
+                )}
+              </Card>
+            )}
+            {children}
+          </View>
         </View>
       </ScrollView>
 

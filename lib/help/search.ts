@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch'
+import MiniSearch, { type SearchOptions } from 'minisearch'
 
 import type { Article } from './articles'
 
@@ -13,6 +13,12 @@ function fold(word: string): string {
     .replace(/([aou])e/g, '$1')
 }
 
+// In a question, the short words of any language say the least.
+const LOOSELY: SearchOptions = {
+  fuzzy: (word) => word.length > 4 && 0.2,
+  prefix: (word) => word.length > 4,
+  boostTerm: (word) => Math.min(word.length, 6) ** 2,
+}
 const MAX_LOOSE_RESULTS = 5
 
 /** Returns a function that gives the articles for a query, best first. */
@@ -28,9 +34,7 @@ export function createHelpSearch(articles: Article[]): (query: string) => Articl
   return (query) => {
     const exact = index.search(query, { combineWith: 'AND' })
     // A whole question, or a slip of the thumb, still finds something.
-    const hits = exact.length
-      ? exact
-      : index.search(query, { fuzzy: 0.2 }).slice(0, MAX_LOOSE_RESULTS)
+    const hits = exact.length ? exact : index.search(query, LOOSELY).slice(0, MAX_LOOSE_RESULTS)
     return hits.flatMap((hit) => byId.get(hit.id) ?? [])
   }
 }

@@ -1,7 +1,14 @@
 import type { PermissionState } from '@/modules/audio-engine/src/types'
 
 export type Problem =
-  'notAsked' | 'refused' | 'expired' | 'blocked' | 'blockedSite' | 'restricted' | 'noMicrophone'
+  | 'notAsked'
+  | 'refused'
+  | 'expired'
+  | 'blocked'
+  | 'blockedSite'
+  | 'restricted'
+  | 'restrictedSite'
+  | 'noMicrophone'
 
 export type Remedy = 'ask' | 'openSettings' | 'checkAgain'
 
@@ -30,7 +37,7 @@ export function adviceFor(
     case 'blocked':
       return { problem: inBrowser ? 'blockedSite' : 'blocked', remedy: viaSettings }
     case 'restricted':
-      return { problem: 'restricted', remedy: viaSettings }
+      return { problem: inBrowser ? 'restrictedSite' : 'restricted', remedy: viaSettings }
     case 'noMicrophone':
       return { problem: 'noMicrophone', remedy: 'checkAgain' }
   }

@@ -1,12 +1,13 @@
 import { useEffect, useRef } from 'react'
 
-import { useDevices, useEngineStatus } from '@/lib/engine'
-import { updateSettings } from '@/lib/settings'
+import { setPractice, useDevices, useEngineStatus } from '@/lib/engine'
+import { isPractising, updateSettings, useSettings } from '@/lib/settings'
 import { audioEngine, type AudioDevice } from '@/modules/audio-engine'
 
 import { builtInSettings, findInterface, settingsFor } from './device-choice'
 
 interface InterfaceSetup {
+  /** The USB interface, or whatever else the user has picked in Audio Devices. */
   found: AudioDevice | undefined
   chooseBuiltIn: () => void
 }
@@ -15,19 +16,24 @@ interface InterfaceSetup {
 export function useInterfaceSetup(adopt: boolean): InterfaceSetup {
   const devices = useDevices()
   const unplugged = useEngineStatus((status) => status.session === 'deviceLost')
-  const found = findInterface(devices)
+  const usb = findInterface(devices)
+  const picked = useSettings(
+    (settings) => settings.inputDeviceId !== null || isPractising(settings)
+  )
+  const active = devices?.inputs.find(({ id }) => id === devices.activeInputId)
 
   const adopted = useRef<string>(undefined)
   useEffect(() => {
-    if (!adopt || found?.id === adopted.current) return
-    adopted.current = found?.id
-    if (found && devices) updateSettings(settingsFor(found, devices))
-  }, [adopt, found, devices])
+    if (!adopt || usb?.id === adopted.current) return
+    adopted.current = usb?.id
+    if (usb && devices) updateSettings(settingsFor(usb, devices))
+  }, [adopt, usb, devices])
 
   function chooseBuiltIn(): void {
+    setPractice(false)
     updateSettings(builtInSettings(devices))
     if (unplugged) void audioEngine.useBuiltInDevices()
   }
 
-  return { found, chooseBuiltIn }
+  return { found: picked && active && active.kind !== 'builtIn' ? active : usb, chooseBuiltIn }
 }

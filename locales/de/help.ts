@@ -384,7 +384,7 @@ export default {
         'nicht stören laden akku bildschirm aus sperren mitteilungen flugmodus hintergrund telefon',
     },
     bluetooth: {
-      title: 'Warum kein Bluetooth',
+      title: 'Bluetooth vermeiden',
       lead: 'Bluetooth-Boxen und -Headsets eignen sich nicht für Live-Ton. Nehmen Sie ein Kabel.',
       points: [
         'Sie verzögern die Stimme um eine Zehntelsekunde oder mehr. Das klingt wie ein Echo und stört beim Sprechen.',

@@ -25,6 +25,11 @@ export default {
       title: 'Das Mikrofon ist gesperrt',
       message: 'Eine Richtlinie auf diesem Gerät sperrt es. Fragen Sie, wer das Gerät verwaltet.',
     },
+    restrictedSite: {
+      title: 'Dieser Browser darf das Mikrofon nicht nutzen',
+      message:
+        'Erlauben Sie es in den Datenschutzeinstellungen des Systems und öffnen Sie die Seite über https.',
+    },
     noMicrophone: {
       title: 'Kein Mikrofon gefunden',
       message: 'Schließen Sie ein Mikrofon oder ein USB-Audio-Interface an.',

@@ -3,7 +3,7 @@ export default {
   language: {
     label: 'Willkommen',
     title: 'Mehr Stimme, ohne Pfeifen.',
-    lead: 'Vier kurze Schritte, etwa zwei Minuten. Wählen Sie zuerst Ihre Sprache.',
+    lead: 'Diese App stoppt Rückkopplungen Ihrer Anlage. Das Einrichten dauert zwei Minuten. Wählen Sie zuerst Ihre Sprache.',
   },
   feedback: {
     label: 'Rückkopplung',
@@ -37,7 +37,7 @@ export default {
     lead: 'Drehen Sie zuerst den Lautsprecher leise und schalten Sie am Interface Direct Monitor aus.',
     waiting: 'Warte auf ein USB-Interface…',
     appears: 'Sein Name erscheint hier.',
-    speak: 'Sprechen Sie: Der Pegel sollte ausschlagen.',
+    speak: 'Sprechen Sie: Schlägt der Pegel aus?',
     finish: 'Fertig',
     builtIn: 'Internes Mikro nutzen',
     practice: 'Übungsraum ausprobieren',

@@ -381,7 +381,7 @@ export default {
       keywords: 'do not disturb charging battery screen off lock notifications airplane background',
     },
     bluetooth: {
-      title: 'Why not Bluetooth',
+      title: 'Avoid Bluetooth',
       lead: 'Bluetooth speakers and headsets do not suit live sound. Use a cable.',
       points: [
         'They delay the voice by a tenth of a second or more. That is heard as an echo and makes it hard to speak.',

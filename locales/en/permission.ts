@@ -24,6 +24,10 @@ export default {
       title: 'The microphone is restricted',
       message: 'A rule on this device blocks it. Ask whoever manages the device.',
     },
+    restrictedSite: {
+      title: 'This browser can’t use the microphone',
+      message: 'Allow it in the system’s privacy settings, and open this page over https.',
+    },
     noMicrophone: {
       title: 'No microphone found',
       message: 'Plug in a microphone or a USB audio interface.',

@@ -3,7 +3,7 @@ export default {
   language: {
     label: 'Welcome',
     title: 'More voice, without the howl.',
-    lead: 'Four short steps, about two minutes. First, choose your language.',
+    lead: 'This app stops a PA from feeding back. Setting up takes two minutes. First, choose your language.',
   },
   feedback: {
     label: 'Feedback',
@@ -37,7 +37,7 @@ export default {
     lead: 'Turn the speaker down first, and switch off Direct Monitor on the interface.',
     waiting: 'Waiting for a USB interface…',
     appears: 'Its name will appear here.',
-    speak: 'Say something: the meter should move.',
+    speak: 'Speak: the meter should move.',
     finish: 'Finish',
     builtIn: 'Use built-in mic',
     practice: 'Try the Practice room',

@@ -383,7 +383,7 @@ export default {
         'no molestar cargar batería pantalla apagada bloquear notificaciones modo avión celular móvil',
     },
     bluetooth: {
-      title: 'Por qué no Bluetooth',
+      title: 'Evite el Bluetooth',
       lead: 'Los altavoces y auriculares Bluetooth no sirven para sonido en vivo. Use un cable.',
       points: [
         'Retrasan la voz una décima de segundo o más. Se oye como un eco y dificulta hablar.',

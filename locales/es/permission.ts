@@ -24,6 +24,10 @@ export default {
       title: 'El micrófono está restringido',
       message: 'Una norma de este dispositivo lo bloquea. Consulte a quien lo administra.',
     },
+    restrictedSite: {
+      title: 'Este navegador no puede usar el micrófono',
+      message: 'Permítalo en los ajustes de privacidad del sistema y abra esta página con https.',
+    },
     noMicrophone: {
       title: 'No se encontró ningún micrófono',
       message: 'Conecte un micrófono o una interfaz de audio USB.',

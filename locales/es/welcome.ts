@@ -3,7 +3,7 @@ export default {
   language: {
     label: 'Bienvenida',
     title: 'Más voz, sin acoples.',
-    lead: 'Cuatro pasos breves, unos dos minutos. Primero, elija su idioma.',
+    lead: 'Esta app evita que su equipo de sonido se acople. Prepararla lleva dos minutos. Primero, elija su idioma.',
   },
   feedback: {
     label: 'El acople',

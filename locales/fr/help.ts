@@ -384,7 +384,7 @@ export default {
         'ne pas déranger charge batterie écran éteint verrouiller notifications mode avion arrière-plan',
     },
     bluetooth: {
-      title: 'Pourquoi pas le Bluetooth\u00a0?',
+      title: 'Évitez le Bluetooth',
       lead: 'Les enceintes et casques Bluetooth ne conviennent pas au direct. Prenez un câble.',
       points: [
         'Ils retardent la voix d’un dixième de seconde ou plus. Cela s’entend comme un écho et gêne pour parler.',

@@ -24,6 +24,11 @@ export default {
       title: 'L’accès au micro est restreint',
       message: 'Une règle de cet appareil le bloque. Contactez la personne qui le gère.',
     },
+    restrictedSite: {
+      title: 'Ce navigateur n’a pas accès au micro',
+      message:
+        'Autorisez-le dans les réglages de confidentialité du système, et ouvrez cette page en https.',
+    },
     noMicrophone: {
       title: 'Aucun micro détecté',
       message: 'Branchez un micro ou une interface audio USB.',

@@ -3,7 +3,7 @@ export default {
   language: {
     label: 'Bienvenue',
     title: 'Plus de voix, sans le larsen.',
-    lead: 'Quatre courtes étapes, environ deux minutes. D’abord, choisissez votre langue.',
+    lead: 'Cette app empêche votre sono de siffler. La mise en route prend deux minutes. Choisissez d’abord votre langue.',
   },
   feedback: {
     label: 'Le larsen',

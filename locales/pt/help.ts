@@ -382,7 +382,7 @@ export default {
         'não perturbe carregar bateria tela apagada bloquear notificações modo avião telefone',
     },
     bluetooth: {
-      title: 'Por que não usar Bluetooth',
+      title: 'Evite o Bluetooth',
       lead: 'Caixas e fones Bluetooth não servem para som ao vivo. Use um cabo.',
       points: [
         'Eles atrasam a voz em um décimo de segundo ou mais. Isso soa como eco e atrapalha quem fala.',

@@ -24,6 +24,10 @@ export default {
       title: 'O microfone está restrito',
       message: 'Uma regra deste aparelho o bloqueia. Fale com quem o administra.',
     },
+    restrictedSite: {
+      title: 'Este navegador não pode usar o microfone',
+      message: 'Libere-o nas configurações de privacidade do sistema e abra esta página por https.',
+    },
     noMicrophone: {
       title: 'Nenhum microfone encontrado',
       message: 'Conecte um microfone ou uma interface de áudio USB.',

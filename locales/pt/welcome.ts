@@ -3,7 +3,7 @@ export default {
   language: {
     label: 'Boas-vindas',
     title: 'Mais voz, sem microfonia.',
-    lead: 'Quatro etapas curtas, uns dois minutos. Primeiro, escolha o seu idioma.',
+    lead: 'Este app evita que o seu sistema de som apite. A configuração leva dois minutos. Primeiro, escolha o idioma.',
   },
   feedback: {
     label: 'Microfonia',
