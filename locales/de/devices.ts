@@ -24,15 +24,15 @@ export default {
   wrongRate: {
     title: 'Läuft mit {{rate}}',
     message: 'Predict und die Notches sind aus.',
-    fix: 'Auf {{rate}}',
+    fix: '{{rate}} nutzen',
   },
   lost: {
     title: '{{name}} ist getrennt',
     message: 'Der Ton pausiert. Schließen Sie es wieder an.',
     backTitle: '{{name}} ist wieder da',
     backMessage: 'Der Ton pausiert, bis Sie fortsetzen.',
-    useBuiltIn: 'Eingebaute nutzen',
-    confirmTitle: 'Eingebautes Mikrofon und Lautsprecher nutzen?',
+    useBuiltIn: 'Eingebaute Geräte',
+    confirmTitle: 'Mikrofon und Lautsprecher des Geräts nutzen?',
     confirmMessage:
       'Der Ton kommt dann aus dem Lautsprecher dieses Geräts statt aus der Anlage und kann pfeifen. Er startet stumm: Senken Sie den Gain, bevor Sie ihn einschalten.',
   },
@@ -70,7 +70,7 @@ export default {
       predict: 'Das ist Rückkopplung. Schalten Sie Predict ein.',
       wait: 'Geben Sie Predict etwa 20 Sekunden.',
       further: 'Heben Sie den Fader jetzt viel weiter an.',
-      done: 'Ohne Predict würde dieser Gain pfeifen.',
+      done: 'Ohne Predict würde es jetzt pfeifen.',
     },
   },
 }

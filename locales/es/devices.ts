@@ -23,11 +23,11 @@ export default {
   },
   wrongRate: {
     title: 'Funciona a {{rate}}',
-    message: 'Predict y los notch están inactivos.',
+    message: 'Predict y los filtros notch están inactivos.',
     fix: 'Usar {{rate}}',
   },
   lost: {
-    title: '{{name}} está desconectado',
+    title: '{{name}} se desconectó',
     message: 'El sonido está en pausa. Vuelva a conectarlo.',
     backTitle: '{{name}} ha vuelto',
     backMessage: 'El sonido sigue en pausa hasta que lo reanude.',

@@ -16,7 +16,7 @@ export default {
     '1\u00a0kHz à −20\u00a0dBFS pendant une seconde, même son coupé. Baissez d’abord la sono.',
   rate: {
     title: 'Fréquence d’échantillonnage',
-    required: 'requis',
+    required: 'requise',
     converted: 'Le son est converti à cette fréquence. L’appareil, lui, garde la sienne.',
     refused:
       'L’appareil reste à {{rate}}. Changez la fréquence sur l’appareil lui-même, ou utilisez-en un autre.',
@@ -27,7 +27,7 @@ export default {
     fix: 'Passer à {{rate}}',
   },
   lost: {
-    title: '{{name}} est débranché',
+    title: '{{name}}\u00a0: appareil débranché',
     message: 'Le son est en pause. Rebranchez l’appareil.',
     backTitle: '{{name}} est de retour',
     backMessage: 'Le son reste en pause jusqu’à la reprise.',

@@ -22,11 +22,11 @@ export default {
   },
   wrongRate: {
     title: 'Funcionando a {{rate}}',
-    message: 'Predict e os notch estão inativos.',
+    message: 'O Predict e os filtros notch estão inativos.',
     fix: 'Usar {{rate}}',
   },
   lost: {
-    title: '{{name}} está desconectado',
+    title: '{{name}} se desconectou',
     message: 'O som está em pausa. Conecte-o de novo.',
     backTitle: '{{name}} voltou',
     backMessage: 'O som fica em pausa até você retomar.',
