@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement, ReactNode } from 'react'
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native'
 
 import { Headline } from '@/components/help/headline'
 import { Button, IconButton } from '@/components/ui/button'
@@ -50,13 +50,28 @@ export function StepFrame({
   const { landscape, compact, wide } = useLayout()
   const column = cn('w-full self-center px-5', landscape ? 'max-w-[960px]' : 'max-w-[560px]')
   const otherWay = secondary && <Button variant="ghost" className="shrink" {...secondary} />
+  const title = t(`${flow.step}.title`)
+
+  // The button that was pressed has gone with its step, so a screen reader needs a new place.
+  const words = useRef<View>(null)
+  useEffect(() => {
+    if (flow.position === 0) return
+    if (Platform.OS === 'web') words.current?.focus()
+    else AccessibilityInfo.announceForAccessibility(title)
+  }, [flow.position, title])
 
   return (
     <SafeScreen>
-      <View className={cn(column, 'min-h-12 flex-row items-center gap-2')}>
-        <Text variant="eyebrow" numberOfLines={1} className="flex-1 text-ink">
-          {APP_NAME}
-        </Text>
+      <View className={cn(column, 'min-h-12 flex-row items-center justify-between gap-2')}>
+        {!flow.replay && (
+          <Text
+            variant="eyebrow"
+            allowFontScaling={false}
+            className="shrink text-[12px] leading-[16px] text-ink"
+          >
+            {APP_NAME}
+          </Text>
+        )}
         <StepProgress position={flow.position} />
         {flow.replay && (
           <IconButton icon={X} label={t('common:close')} className="-mr-3" onPress={flow.leave} />
@@ -71,11 +86,15 @@ export function StepFrame({
             landscape ? 'flex-row items-start gap-6' : compact ? 'gap-4' : 'gap-6 pt-6'
           )}
         >
-          <View className={cn('gap-2', landscape && 'flex-[6]')}>
+          <View
+            ref={words}
+            tabIndex={-1}
+            className={cn('gap-2 web:outline-none', landscape && 'flex-[6]')}
+          >
             <Text variant="eyebrow" className="text-accent">
               {t(`${flow.step}.label`)}
             </Text>
-            <Headline large={!compact}>{t(`${flow.step}.title`)}</Headline>
+            <Headline large={!compact}>{title}</Headline>
             <Text className={cn('text-muted', compact && 'text-[0.9375rem] leading-[1.375rem]')}>
               {t(`${flow.step}.lead`)}
             </Text>

@@ -19,7 +19,11 @@ export function StepProgress({ position }: { position: number }): ReactElement {
       aria-valuenow={position + 1}
       className="flex-row items-center gap-3"
     >
-      <Text variant="eyebrow">{`0${position + 1} / 0${total}`}</Text>
+      <Text
+        variant="eyebrow"
+        allowFontScaling={false}
+        className="text-[12px] leading-[16px]"
+      >{`0${position + 1} / 0${total}`}</Text>
       <View className="flex-row gap-1.5">
         {WELCOME_STEPS.map((step, index) => (
           <View

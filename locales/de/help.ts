@@ -168,7 +168,7 @@ export default {
       lead: 'Die App stoppt den Ton und wartet auf Sie, damit nicht der Lautsprecher des Handys zu pfeifen beginnt.',
       points: [
         'Stecken Sie das Interface wieder ein, fest an beiden Enden.',
-        'Tippen Sie im Hinweis auf *$t(devices:resume)*. Oder wechseln Sie dort bei geringer Lautstärke zu den internen Geräten.',
+        'Tippen Sie im Hinweis auf *$t(devices:resume)*. Oder wechseln Sie dort bei geringer Lautstärke zu den eingebauten Geräten.',
         'Sprechen Sie 30 Sekunden, falls *$t(main:predict)* den Raum neu lernen muss.',
         'Passiert es öfter, probieren Sie ein anderes Kabel oder einen USB-Hub mit Netzteil.',
       ],
@@ -222,6 +222,7 @@ export default {
       points: [
         'Von links nach rechts geht es vom tiefen Brummen zum hohen Pfeifen. Je länger der Balken, desto stärker die Absenkung. Tippen Sie auf einen Balken für Details.',
         'Ein Notch beginnt bei −3\u00a0dB und wird tiefer, solange es pfeift. Nach einer Minute Ruhe löst er sich langsam.',
+        '↓ markiert einen Notch, der gerade eingegriffen hat, ↑ einen, der sich löst.',
         'Ein paar kurze Balken sind normal. Viele lange bedeuten zu viel Gain oder ein Mikrofon zu nah am Lautsprecher.',
         '*$t(main:notches.clear)* entfernt alle, etwa nachdem Sie ein Mikrofon umgestellt haben. Zur Sicherheit sinkt der Gain kurz.',
       ],
@@ -233,6 +234,7 @@ export default {
       points: [
         'Stellen Sie den Gain am Interface so ein, dass lautes Sprechen bei *$t(main:input)* etwa −12 erreicht.',
         '*$t(main:meters.clip)* am Eingang bedeutet Verzerrung, die die App nicht beheben kann. Drehen Sie den Gain am Interface zurück.',
+        'Die Anzeige *$t(main:limiter)* zeigt, wie stark Spitzen abgesenkt werden. Sie sollte meist leer sein.',
         '*$t(main:input)* schlägt auch stummgeschaltet aus. So prüfen Sie ein Mikrofon lautlos.',
       ],
       keywords: 'pegel eingang ausgang clip übersteuern spitze verzerrung dbfs',
@@ -262,6 +264,7 @@ export default {
       title: '$t(main:masterGain)',
       lead: 'Der Lautstärke-Fader der App, von −60 bis +12\u00a0dB. Bei 0\u00a0dB gibt er nichts zu und nimmt nichts weg.',
       points: [
+        'Die Tasten − und + bewegen ihn um 1\u00a0dB. So geht es am sichersten nach oben.',
         'Leiser wird es sofort, lauter nur sanft. Ein versehentliches Tippen auf die Bahn lässt ihn nicht nach oben springen.',
         'Ändern Sie die Lautstärke nach dem Soundcheck hier. Drehen Sie an Interface, Mischpult oder Lautsprecher, muss *$t(main:predict)* nachlernen.',
       ],

@@ -222,6 +222,7 @@ export default {
       points: [
         'Left to right is pitch, from a low hum to a high whistle. The longer the bar, the deeper the cut. Tap a bar for its details.',
         'A notch starts at −3\u00a0dB and deepens while the ring lasts. After a minute with no ring it lifts slowly.',
+        '↓ marks a notch that has just cut, and ↑ one that is letting go.',
         'A few short bars are normal. Many long ones mean too much gain, or a microphone too near a speaker.',
         '*$t(main:notches.clear)* removes them all, which helps after you move a microphone. The gain dips for a moment, to be safe.',
       ],
@@ -233,6 +234,7 @@ export default {
       points: [
         'Set the interface’s gain knob so that loud speech reaches about −12 on *$t(main:input)*.',
         '*$t(main:meters.clip)* on the input means distortion that the app cannot undo. Turn the interface’s gain knob down.',
+        'The *$t(main:limiter)* meter shows how far peaks are being turned down. It should be empty most of the time.',
         '*$t(main:input)* keeps moving while you are muted, so you can check a microphone in silence.',
       ],
       keywords: 'level input output clip peak distortion dbfs',
@@ -262,6 +264,7 @@ export default {
       title: '$t(main:masterGain)',
       lead: 'The app’s volume fader, from −60 to +12\u00a0dB. At 0\u00a0dB it neither adds nor takes away.',
       points: [
+        'The − and + buttons move it by 1\u00a0dB, which is the safest way up.',
         'It goes down at once and comes up gently. A stray tap on the track cannot make it jump up.',
         'Once the sound check is done, change the volume here. Turning a knob on the interface, mixer or speaker makes *$t(main:predict)* catch up.',
       ],

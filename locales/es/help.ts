@@ -222,6 +222,7 @@ export default {
       points: [
         'De izquierda a derecha va de grave a agudo. Cuanto más larga la barra, más profundo el corte. Toque una barra para ver sus datos.',
         'Un notch empieza en −3\u00a0dB y se ahonda mientras dura el pitido. Tras un minuto sin pitar, se suelta despacio.',
+        '↓ marca un notch que acaba de cortar, y ↑ uno que se está soltando.',
         'Unas pocas barras cortas son normales. Muchas largas indican demasiada ganancia, o un micrófono muy cerca de un altavoz.',
         '*$t(main:notches.clear)* los quita todos, útil después de mover un micrófono. Por seguridad, la ganancia baja un momento.',
       ],
@@ -233,6 +234,7 @@ export default {
       points: [
         'Ajuste la ganancia de la interfaz para que una voz fuerte llegue a unos −12 en *$t(main:input)*.',
         '*$t(main:meters.clip)* en la entrada indica una distorsión que la app no puede arreglar. Baje la ganancia de la interfaz.',
+        'El medidor del *$t(main:limiter)* muestra cuánto se bajan los picos. Debería estar vacío casi siempre.',
         '*$t(main:input)* se mueve aunque la app esté silenciada, así que puede probar un micrófono sin que suene.',
       ],
       keywords: 'nivel entrada salida saturación pico distorsión vúmetro dbfs',
@@ -262,6 +264,7 @@ export default {
       title: '$t(main:masterGain)',
       lead: 'El fader de volumen de la app, de −60 a +12\u00a0dB. En 0\u00a0dB no añade ni quita nada.',
       points: [
+        'Los botones − y + lo mueven 1\u00a0dB: es la forma más segura de subir.',
         'Baja al instante y sube con suavidad. Un toque accidental en su recorrido no lo hace saltar hacia arriba.',
         'Hecha la prueba de sonido, cambie el volumen aquí. Girar un control de la interfaz, la mezcladora o el altavoz obliga a *$t(main:predict)* a readaptarse.',
       ],

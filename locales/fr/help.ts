@@ -222,6 +222,7 @@ export default {
       points: [
         'De gauche à droite, on va du grave à l’aigu. Plus la barre est longue, plus la coupe est profonde. Touchez une barre pour ses détails.',
         'Un notch commence à −3\u00a0dB et se creuse tant que ça siffle. Après une minute de calme, il se relâche lentement.',
+        '↓ signale un notch qui vient de couper, et ↑ un notch qui se relâche.',
         'Quelques barres courtes sont normales. Beaucoup de longues signalent trop de gain, ou un micro trop près d’une enceinte.',
         '*$t(main:notches.clear)* les retire tous, ce qui est utile après avoir déplacé un micro. Par prudence, le gain baisse un instant.',
       ],
@@ -233,6 +234,7 @@ export default {
       points: [
         'Réglez le gain de l’interface pour qu’une voix forte atteigne environ −12 sur *$t(main:input)*.',
         '*$t(main:meters.clip)* à l’entrée signale une distorsion que l’app ne peut pas réparer. Baissez le gain de l’interface.',
+        'Le vumètre *$t(main:limiter)* montre de combien les crêtes sont réduites. Il doit rester vide la plupart du temps.',
         '*$t(main:input)* bouge même quand le son est coupé\u00a0: vous pouvez vérifier un micro en silence.',
       ],
       keywords: 'niveau entrée sortie saturation crête distorsion dbfs',
@@ -254,7 +256,7 @@ export default {
       points: [
         'Touchez *$t(main:unmute)*, ou activez *$t(main:predict)* pour la première fois, et le son arrive en douceur.',
         'Si vous coupez le son vous-même, seul ce bouton le rétablit. Aucun réglage ni préréglage ne le fait.',
-        'Son coupé, les vumètres et les notchs continuent de fonctionner. *$t(devices:testTone)* reste audible.',
+        'Son coupé, les vumètres et les notchs continuent de fonctionner. La *$t(devices:testTone)* reste audible.',
       ],
       keywords: 'mute muet rétablir silence coupé ouverture',
     },
@@ -262,6 +264,7 @@ export default {
       title: '$t(main:masterGain)',
       lead: 'Le fader de volume de l’app, de −60 à +12\u00a0dB. À 0\u00a0dB, il n’ajoute ni ne retire rien.',
       points: [
+        'Les boutons − et + le déplacent de 1\u00a0dB\u00a0: c’est la façon la plus sûre de monter.',
         'Il descend aussitôt et monte en douceur. Toucher sa course par mégarde ne le fait pas bondir.',
         'Une fois la balance faite, changez le volume ici. Tourner un bouton de l’interface, de la table ou de l’enceinte oblige *$t(main:predict)* à se réadapter.',
       ],
@@ -354,7 +357,7 @@ export default {
       lead: 'Choisissez d’où vient le son et où il va. Prenez la même interface pour les deux.',
       points: [
         'Le canal d’entrée est la prise où le micro est branché. L’app traite un seul canal à la fois.',
-        '*$t(devices:testTone)* émet un bip d’une seconde, même son coupé. Baissez d’abord l’enceinte.',
+        'La *$t(devices:testTone)* émet un bip d’une seconde, même son coupé. Baissez d’abord l’enceinte.',
         'Sur certains appareils, le système choisit la sortie. C’est en général la dernière branchée.',
         'Changer d’appareil relance l’analyse\u00a0: faites-le avant l’événement.',
       ],

@@ -168,7 +168,7 @@ export default {
       lead: 'O app para o som e espera por você, para que o alto-falante do celular não comece a apitar.',
       points: [
         'Conecte a interface de novo, com firmeza nas duas pontas.',
-        'Toque em *$t(devices:resume)* no aviso. Ou mude ali para os dispositivos embutidos, com o volume baixo.',
+        'Toque em *$t(devices:resume)* no aviso. Ou mude ali para os dispositivos integrados, com o volume baixo.',
         'Fale por 30 segundos, caso o *$t(main:predict)* precise aprender a sala de novo.',
         'Se isso se repetir, tente outro cabo ou um hub USB com fonte.',
       ],
@@ -222,6 +222,7 @@ export default {
       points: [
         'Da esquerda para a direita, vai do grave ao agudo. Quanto mais longa a barra, mais fundo o corte. Toque em uma barra para ver os detalhes.',
         'Um notch começa em −3\u00a0dB e se aprofunda enquanto o apito durar. Após um minuto sem apito, ele solta devagar.',
+        '↓ marca um notch que acabou de cortar, e ↑ um que está soltando.',
         'Algumas barras curtas são normais. Muitas longas indicam ganho demais, ou microfone muito perto de uma caixa.',
         '*$t(main:notches.clear)* remove todos, o que ajuda depois de mudar um microfone de lugar. Por segurança, o ganho cai por um instante.',
       ],
@@ -233,6 +234,7 @@ export default {
       points: [
         'Ajuste o ganho da interface para que a fala forte chegue a cerca de −12 em *$t(main:input)*.',
         '*$t(main:meters.clip)* na entrada indica uma distorção que o app não consegue desfazer. Abaixe o ganho da interface.',
+        'O medidor do *$t(main:limiter)* mostra quanto os picos são abaixados. Deve ficar vazio quase sempre.',
         '*$t(main:input)* se mexe mesmo com o app silenciado, então dá para testar um microfone em silêncio.',
       ],
       keywords: 'nível entrada saída clip pico distorção vu dbfs',
@@ -262,6 +264,7 @@ export default {
       title: '$t(main:masterGain)',
       lead: 'O fader de volume do app, de −60 a +12\u00a0dB. Em 0\u00a0dB, não soma nem tira nada.',
       points: [
+        'Os botões − e + o movem 1\u00a0dB: é o jeito mais seguro de subir.',
         'Ele desce na hora e sobe com suavidade. Um toque sem querer no trilho não o faz saltar para cima.',
         'Depois da passagem de som, mude o volume aqui. Girar um botão da interface, da mesa ou da caixa obriga o *$t(main:predict)* a se readaptar.',
       ],
