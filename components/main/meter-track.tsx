@@ -1,20 +1,16 @@
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-} from 'react-native-reanimated'
+import { View, type ViewStyle } from 'react-native'
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import Svg, { Path } from 'react-native-svg'
 
 import { needles, type MeterSource } from '@/lib/engine'
-import { useColors, type ColorToken } from '@/lib/theme'
+import { OWN_LAYER, useColors, type ColorToken } from '@/lib/theme'
 
 const HEIGHT = 10
 const SEGMENTS = 30
 const GAP = 2
 const GLIDE = { duration: 50, easing: Easing.linear }
+const MOVING: ViewStyle = { ...OWN_LAYER, position: 'absolute', height: HEIGHT }
 
 export interface MeterScale {
   fromDb: number
@@ -28,20 +24,12 @@ function fractionOf({ fromDb, toDb }: MeterScale, db: number): number {
   return Math.min(1, Math.max(0, (db - fromDb) / (toDb - fromDb)))
 }
 
-function Segments({
-  scale,
-  width,
-  lit,
-}: {
-  scale: MeterScale
-  width: number
-  lit?: boolean
-}): ReactElement {
+function Segments({ scale, width }: { scale: MeterScale; width: number }): ReactElement {
   const colors = useColors()
   const pitch = (width + GAP) / SEGMENTS
   const ends = scale.zones.map(({ upToDb }) => Math.round(fractionOf(scale, upToDb) * SEGMENTS))
   return (
-    <Svg width={width} height={HEIGHT} opacity={lit ? 1 : 0.18}>
+    <Svg width={width} height={HEIGHT}>
       {scale.zones.map(({ color }, zone) => (
         <Path
           key={color}
@@ -55,28 +43,21 @@ function Segments({
   )
 }
 
-/** The lit segments show through a sliding window, so a reading moves transforms and nothing else. */
+/** A shade slides off the segments to light them, so a reading moves two transforms and no more. */
 function Lights({ source, scale, width }: MeterTrackProps & { width: number }): ReactElement {
-  const { ink } = useColors()
-  const dark = useDerivedValue(() =>
-    withTiming((1 - fractionOf(scale, needles.get()[source].levelDb)) * width, GLIDE)
-  )
-  const opening = useAnimatedStyle(() => ({ transform: [{ translateX: -dark.get() }] }))
-  const heldStill = useAnimatedStyle(() => ({ transform: [{ translateX: dark.get() }] }))
+  const { card, ink } = useColors()
+  const shade = useAnimatedStyle(() => {
+    const lit = fractionOf(scale, needles.get()[source].levelDb) * width
+    return { transform: [{ translateX: withTiming(lit, GLIDE) }] }
+  })
   const peak = useAnimatedStyle(() => ({
     transform: [{ translateX: fractionOf(scale, needles.get()[source].heldDb) * width - GAP }],
   }))
   return (
     <>
       <Segments scale={scale} width={width} />
-      <Animated.View style={[StyleSheet.absoluteFill, { overflow: 'hidden' }, opening]}>
-        <Animated.View style={heldStill}>
-          <Segments scale={scale} width={width} lit />
-        </Animated.View>
-      </Animated.View>
-      <Animated.View
-        style={[{ position: 'absolute', width: GAP, height: HEIGHT, backgroundColor: ink }, peak]}
-      />
+      <Animated.View style={[MOVING, { width, backgroundColor: card, opacity: 0.82 }, shade]} />
+      <Animated.View style={[MOVING, { width: GAP, backgroundColor: ink }, peak]} />
     </>
   )
 }

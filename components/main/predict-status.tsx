@@ -16,7 +16,7 @@ import { isPractising, useSettings } from '@/lib/settings'
 import { STATUS_TOPICS, statusLineFor, type StatusLine } from './status-line'
 import { useHeldBackDb } from './use-held-back'
 
-const FIGURE = /(\d+ dB)/
+const FIGURE = /(\d+\sdB)/
 const INKS: Partial<Record<StatusLine, string>> = {
   off: 'text-muted',
   learning: 'text-ink',
@@ -51,7 +51,7 @@ export function PredictStatus(): ReactElement {
           {words}
           {figure !== undefined && (
             <Text variant="number" className="font-semibold text-[1.375rem] leading-[1.625rem]">
-              {figure.replace(' ', '\u00a0')}
+              {figure}
             </Text>
           )}
           {rest}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
+import { useShallow } from 'zustand/shallow'
 
 import { useNotches, type ShownNotch } from '@/lib/engine'
 import { useLayout } from '@/lib/theme'
@@ -17,40 +18,39 @@ const FEW = 12
 
 /** The plot with its labels, and which notch is pinned. */
 export function NotchDisplay({ width }: { width: number }): ReactElement {
-  const notches = useNotches()
+  const freqsHz = useNotches(useShallow((notches) => notches.map(({ freqHz }) => freqHz)))
   const { compact, wide } = useLayout()
   const { fontScale } = useWindowDimensions()
   const [chosen, setChosen] = useState<ShownNotch | null>(null)
 
   const area = plotAreaIn(width, 0)
-  const xs = notches.map(({ freqHz }) => xOf(area, freqHz))
+  const xs = freqsHz.map((freqHz) => xOf(area, freqHz))
   const labels = layOutLabels(xs, {
     width,
     textScale: Math.min(MOST_TEXT_SCALE, Math.max(1, fontScale)),
-    tall: wide || (!compact && notches.length <= FEW),
+    tall: wide || (!compact && xs.length <= FEW),
   })
 
-  const pinned = positionOf(notches, chosen)
+  const pinned = useNotches((notches) => positionOf(notches, chosen))
   if (chosen && pinned === null) setChosen(null)
   const pin = (position: number | null): void =>
-    setChosen(position === null ? null : notches[position])
+    setChosen(position === null ? null : useNotches.getState()[position])
   const pinLabel = (x: number, y: number): void => {
     const position = labelAt(labels.boxes, x, y)
     pin(position === pinned ? null : position)
   }
 
   const list =
-    notches.length === 0 ? (
+    xs.length === 0 ? (
       <NoNotches height={labels.height} />
     ) : (
-      <NotchLabels notches={notches} {...labels} pinned={pinned} onTap={pinLabel} />
+      <NotchLabels layout={labels} pinned={pinned} onTap={pinLabel} />
     )
   return (
     <>
       {labels.overBars && list}
       <NotchPlot
         width={width}
-        notches={notches}
         xs={xs}
         labelsAbove={labels.overBars ? labels.boxes : null}
         pinned={pinned}

@@ -1,21 +1,20 @@
 import { memo, useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Text, View, type TextStyle, type ViewStyle } from 'react-native'
+import { StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native'
 
-import type { NotchPhase, ShownNotch } from '@/lib/engine'
-import { FONTS, useColors } from '@/lib/theme'
+import { useNotchAt, type NotchPhase, type ShownNotch } from '@/lib/engine'
+import { FONTS, OWN_LAYER, useColors } from '@/lib/theme'
 
-import type { LabelBox } from './label-layout'
+import type { LabelBox, LabelLayout } from './label-layout'
 import { TapArea } from './tap-area'
 import { useNotchWords, type NotchWords } from './use-notch-words'
 
 const ARROWS: Record<NotchPhase, string> = { new: '↓', held: '', releasing: '↑' }
 
-interface LabelStyles {
+interface LabelStyles extends Record<NotchPhase, TextStyle> {
   box: ViewStyle
   pinned: ViewStyle
   frequency: TextStyle
-  depth: Record<NotchPhase, TextStyle>
 }
 
 // Plain styles, made once: two dozen labels can change ten times a second.
@@ -27,7 +26,7 @@ function useLabelStyles(scale: number): LabelStyles {
       lineHeight: 15 * scale,
       fontFamily: FONTS.medium,
     }
-    return {
+    return StyleSheet.create({
       box: {
         position: 'absolute',
         alignItems: 'center',
@@ -38,30 +37,31 @@ function useLabelStyles(scale: number): LabelStyles {
       },
       pinned: { backgroundColor: colors['accent-soft'], borderColor: colors.accent },
       frequency: { ...line, fontFamily: FONTS.semibold, color: colors.ink },
-      depth: {
-        new: { ...line, color: colors.ink },
-        held: { ...line, color: colors.accent },
-        releasing: { ...line, color: colors.sage },
-      },
-    }
+      new: { ...line, color: colors.ink },
+      held: { ...line, color: colors.accent },
+      releasing: { ...line, color: colors.sage },
+    })
   }, [colors, scale])
 }
 
-interface LabelProps extends LabelBox, Omit<NotchWords, 'phase'> {
-  phase: NotchPhase
+interface LabelProps extends LabelBox {
+  position: number
   pinned: boolean
   styles: LabelStyles
+  wordsFor: (notch: ShownNotch) => NotchWords
 }
 
+/** Follows its own notch, so that a change of depth renders one label and nothing around it. */
 const Label = memo(function Label({
-  frequency,
-  depth,
-  spoken,
-  phase,
+  position,
   pinned,
   styles,
+  wordsFor,
   ...box
-}: LabelProps): ReactElement {
+}: LabelProps): ReactElement | null {
+  const notch = useNotchAt(position)
+  if (!notch) return null
+  const { frequency, depth, spoken } = wordsFor(notch)
   return (
     <View
       accessible
@@ -70,49 +70,42 @@ const Label = memo(function Label({
       aria-label={spoken}
       style={[styles.box, box, pinned && styles.pinned]}
     >
-      <Text allowFontScaling={false} style={styles.frequency}>
-        {frequency}
-      </Text>
-      <Text allowFontScaling={false} style={styles.depth[phase]}>
-        {ARROWS[phase] + depth}
-      </Text>
+      <Line style={styles.frequency}>{frequency}</Line>
+      <Line style={styles[notch.phase]}>{ARROWS[notch.phase] + depth}</Line>
     </View>
   )
 })
 
+const Line = memo(function Line(props: { style: TextStyle; children: string }): ReactElement {
+  return <Text allowFontScaling={false} {...props} />
+})
+
 interface NotchLabelsProps {
-  notches: ShownNotch[]
-  /** One for each notch. */
-  boxes: LabelBox[]
-  height: number
-  textScale: number
+  layout: LabelLayout
   pinned: number | null
   onTap: (x: number, y: number) => void
 }
 
 /** Every notch's frequency and depth. It is also the list that a screen reader gets. */
-export function NotchLabels({
-  notches,
-  boxes,
-  height,
-  textScale,
-  pinned,
-  onTap,
-}: NotchLabelsProps): ReactElement {
+export function NotchLabels({ layout, pinned, onTap }: NotchLabelsProps): ReactElement {
   const { t } = useTranslation('main')
   const wordsFor = useNotchWords()
-  const styles = useLabelStyles(textScale)
+  const styles = useLabelStyles(layout.textScale)
   return (
     <TapArea onTap={onTap}>
-      <View role="list" aria-label={t('notches.title')} style={{ height }}>
-        {notches.map((notch, position) => (
+      <View
+        role="list"
+        aria-label={t('notches.title')}
+        style={[OWN_LAYER, { height: layout.height }]}
+      >
+        {layout.boxes.map((box, position) => (
           <Label
-            key={notch.index}
-            {...wordsFor(notch)}
-            {...boxes[position]}
-            phase={notch.phase}
+            key={position}
+            {...box}
+            position={position}
             pinned={position === pinned}
             styles={styles}
+            wordsFor={wordsFor}
           />
         ))}
       </View>

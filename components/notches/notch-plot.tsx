@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
 import { adjustable } from '@/components/ui/accessibility'
-import type { ShownNotch } from '@/lib/engine'
-import { useColors } from '@/lib/theme'
+import { useNotchAt } from '@/lib/engine'
+import { OWN_LAYER, useColors } from '@/lib/theme'
 
 import type { LabelBox } from './label-layout'
 import { NotchBars } from './notch-bars'
@@ -20,7 +20,6 @@ const LEAST_HEIGHT = 116
 
 interface NotchPlotProps {
   width: number
-  notches: ShownNotch[]
   xs: number[]
   /** The labels just above, to be joined to their bars. */
   labelsAbove: LabelBox[] | null
@@ -31,7 +30,6 @@ interface NotchPlotProps {
 
 export function NotchPlot({
   width,
-  notches,
   xs,
   labelsAbove,
   pinned,
@@ -41,6 +39,8 @@ export function NotchPlot({
   const { t } = useTranslation('main')
   const colors = useColors()
   const wordsFor = useNotchWords()
+  const pinnedNotch = useNotchAt(pinned)
+  const words = pinnedNotch && wordsFor(pinnedNotch)
   const [height, setHeight] = useState(LEAST_HEIGHT)
   const underLabels = labelsAbove !== null
   const area = useMemo(() => plotAreaIn(width, height, underLabels), [width, height, underLabels])
@@ -55,11 +55,11 @@ export function NotchPlot({
   const stepping = adjustable({
     label: t('notches.pin'),
     value: place,
-    valueText: pinned === null ? t('notches.nonePinned') : wordsFor(notches[pinned]).spoken,
+    valueText: words?.spoken ?? t('notches.nonePinned'),
     min: 0,
-    max: notches.length,
+    max: xs.length,
     onStep: (steps) => {
-      const next = Math.min(notches.length, place + steps)
+      const next = Math.min(xs.length, place + steps)
       onPin(next > 0 ? next - 1 : null)
     },
   })
@@ -70,7 +70,7 @@ export function NotchPlot({
         testID="notch-plot"
         style={{ flexGrow: 1, minHeight: LEAST_HEIGHT }}
         onLayout={({ nativeEvent }) => setHeight(Math.max(LEAST_HEIGHT, nativeEvent.layout.height))}
-        {...(notches.length > 0 && stepping)}
+        {...(xs.length > 0 && stepping)}
       >
         <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
           <Svg width={width} height={height}>
@@ -84,11 +84,13 @@ export function NotchPlot({
                 opacity={0.16}
               />
             )}
-            <NotchBars area={area} />
           </Svg>
-          {pinned !== null && (
-            <NotchTooltip words={wordsFor(notches[pinned])} x={xs[pinned]} area={area} />
-          )}
+          <View style={[StyleSheet.absoluteFill, OWN_LAYER]}>
+            <Svg width={width} height={height}>
+              <NotchBars area={area} />
+            </Svg>
+          </View>
+          {pinned !== null && words && <NotchTooltip words={words} x={xs[pinned]} area={area} />}
         </View>
       </View>
     </TapArea>

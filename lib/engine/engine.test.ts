@@ -187,3 +187,13 @@ test('notches are listed lowest first, by phase, and go when the audio stops', a
   await engine.stop()
   expect(useNotches.getState()).toEqual([])
 })
+
+test('when every depth changes at once, the labels catch up within half a second', async () => {
+  await launch()
+  const bankAt = (depthDb: number) =>
+    Array.from({ length: 24 }, (_, step) => ({ freqHz: 100 * 1.2 ** step, depthDb }))
+  engine.simulateNotches(bankAt(-30))
+  engine.simulateNotches(bankAt(-6))
+  await jest.advanceTimersByTimeAsync(500)
+  expect(useNotches.getState().map(({ depthDb }) => depthDb)).toEqual(Array(24).fill(-6))
+})

@@ -1,7 +1,7 @@
 export { connectEngine } from './connect'
 export { type MeterSource, needles, useClipping, useHeldPeak } from './meters'
 export { setMuted, setPredict, toggleMute } from './mute'
-export { notchBars, type NotchPhase, type ShownNotch, useNotches } from './notches'
+export { notchBars, type NotchPhase, type ShownNotch, useNotchAt, useNotches } from './notches'
 export { setPractice } from './practice'
 export { EngineProvider } from './provider'
 export { startEngine, useCanProcess } from './session'

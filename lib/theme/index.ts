@@ -1,4 +1,5 @@
 export { FONTS } from './font-families'
+export { OWN_LAYER } from './own-layer'
 export type { ColorToken, Palette } from './palette'
 export { useColors } from './use-colors'
 export { useLayout } from './use-layout'

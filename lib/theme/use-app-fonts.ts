@@ -1,4 +1,4 @@
-import { useFonts } from 'expo-font'
+import { loadAsync, useFonts } from 'expo-font'
 
 import { FONTS } from './font-families'
 
@@ -9,6 +9,9 @@ const FILES = {
   [FONTS.serif]: require('../../assets/fonts/fraunces-regular.ttf'),
   [FONTS.mono]: require('../../assets/fonts/jetbrains-mono-medium.ttf'),
 }
+
+// Begun now, so that they load while the rest of the code does. The hook reports a failure.
+loadAsync(FILES).catch(() => {})
 
 /** True once text can be drawn. A font that fails to load must not keep the app shut. */
 export function useAppFonts(): boolean {

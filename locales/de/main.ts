@@ -13,12 +13,12 @@ export default {
   status: {
     off: 'Aus',
     learning: 'lernt den Raum…',
-    cancelling: 'unterdrückt {{db}} dB',
+    cancelling: 'unterdrückt {{db}}\u00a0dB',
     needsRate: 'braucht 48000 Hz!',
     needsMicrophone: 'braucht das Mikrofon',
     noDevice: 'kein Audiogerät',
     paused: 'pausiert',
-    holdingBack: 'hält {{db}} dB zurück',
+    holdingBack: 'hält {{db}}\u00a0dB zurück',
     stopped: 'Audio gestoppt',
   },
   meters: {
@@ -33,7 +33,7 @@ export default {
     clear: 'Notches löschen',
     empty: 'Keine Rückkopplung erkannt',
     off: 'Notches sind aus',
-    notListening: 'Hört nicht zu',
+    notListening: 'Nicht aktiv',
     maxDepth: 'max. {{db}}',
     phase: {
       new: 'neu',

@@ -13,12 +13,12 @@ export default {
   status: {
     off: 'Off',
     learning: 'learning the room…',
-    cancelling: 'cancelling {{db}} dB',
+    cancelling: 'cancelling {{db}}\u00a0dB',
     needsRate: 'needs 48000 Hz!',
     needsMicrophone: 'needs the microphone',
     noDevice: 'no audio device',
     paused: 'paused',
-    holdingBack: 'holding back {{db}} dB',
+    holdingBack: 'holding back {{db}}\u00a0dB',
     stopped: 'audio stopped',
   },
   meters: {

@@ -13,12 +13,12 @@ export default {
   status: {
     off: 'Desactivado',
     learning: 'aprendiendo la sala…',
-    cancelling: 'cancelando {{db}} dB',
+    cancelling: 'cancelando {{db}}\u00a0dB',
     needsRate: '¡necesita 48000 Hz!',
     needsMicrophone: 'necesita el micrófono',
     noDevice: 'sin dispositivo de audio',
     paused: 'en pausa',
-    holdingBack: 'reteniendo {{db}} dB',
+    holdingBack: 'reteniendo {{db}}\u00a0dB',
     stopped: 'audio detenido',
   },
   meters: {

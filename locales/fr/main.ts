@@ -13,19 +13,19 @@ export default {
   status: {
     off: 'Désactivé',
     learning: 'analyse de la salle…',
-    cancelling: 'annule {{db}} dB',
+    cancelling: 'annule {{db}}\u00a0dB',
     needsRate: 'exige 48000 Hz\u00a0!',
     needsMicrophone: 'exige le micro',
     noDevice: 'aucun appareil audio',
     paused: 'en pause',
-    holdingBack: 'retient {{db}} dB',
+    holdingBack: 'retient {{db}}\u00a0dB',
     stopped: 'audio arrêté',
   },
   meters: {
     clip: 'Clip',
     clipping: 'saturation',
     silent: 'aucun signal',
-    limiting: 'limite de {{db}}',
+    limiting: 'réduit de {{db}}',
   },
   notches: {
     title: 'Notchs actifs',

@@ -13,12 +13,12 @@ export default {
   status: {
     off: 'Desligado',
     learning: 'aprendendo a sala…',
-    cancelling: 'cancelando {{db}} dB',
+    cancelling: 'cancelando {{db}}\u00a0dB',
     needsRate: 'precisa de 48000 Hz!',
     needsMicrophone: 'precisa do microfone',
     noDevice: 'sem dispositivo de áudio',
     paused: 'em pausa',
-    holdingBack: 'segurando {{db}} dB',
+    holdingBack: 'segurando {{db}}\u00a0dB',
     stopped: 'áudio parado',
   },
   meters: {
