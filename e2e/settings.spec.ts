@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright'
+import { AxeBuilder } from '@axe-core/playwright'
 
 import { version } from '../package.json'
 import { installFakeEngine } from './support/fake-engine'

@@ -12,17 +12,14 @@ import { NameDialog } from './name-dialog'
 export function NewPresetButton(): ReactElement {
   const { t } = useTranslation('presets')
   const { save } = useLocalSearchParams<{ save?: string }>()
+  const [pressed, setPressed] = useState(false)
   // A stray tap outside the dialog must not cost what was typed.
   const [draft, setDraft] = useState('')
 
   return (
     <>
-      <Button
-        icon={Plus}
-        label={t('newFromCurrent')}
-        onPress={() => router.setParams({ save: '1' })}
-      />
-      {save ? (
+      <Button icon={Plus} label={t('newFromCurrent')} onPress={() => setPressed(true)} />
+      {pressed || save ? (
         <NameDialog
           title={t('newTitle')}
           description={t('newHint')}
@@ -30,7 +27,8 @@ export function NewPresetButton(): ReactElement {
           save={savePreset}
           onClose={(typed) => {
             setDraft(typed)
-            router.setParams({ save: undefined })
+            setPressed(false)
+            if (save) router.setParams({ save: undefined })
           }}
         />
       ) : null}

@@ -75,7 +75,8 @@ export function PresetList({ header }: { header: ReactElement }): ReactElement {
         sections={sections}
         extraData={active}
         keyExtractor={({ id }) => id}
-        initialNumToRender={16}
+        initialNumToRender={10}
+        maxToRenderPerBatch={5}
         windowSize={5}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={{ paddingBottom: 24 }}

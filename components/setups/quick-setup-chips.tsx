@@ -29,7 +29,10 @@ export function QuickSetupChips({ className }: { className?: string }): ReactEle
       icon={isEmergency(setup) ? ShieldAlert : undefined}
       selected={setup === active}
       stacked={!wide}
-      className={cn(isEmergency(setup) && setup !== active && 'border-outline')}
+      className={cn(
+        !wide && (setup === active ? 'px-0.5' : 'px-[3px]'),
+        isEmergency(setup) && setup !== active && 'border-outline'
+      )}
       disabled={!enabled}
       onPress={() => apply(setup)}
     />

@@ -28,7 +28,13 @@ const file = storedFile(textStore, PRESETS_FORMAT)
 
 export const usePresets = create<{ presets: UserPreset[] }>(() => ({ presets: file.load() }))
 
-file.watch(() => usePresets.setState({ presets: file.load() }))
+/** Keeps the objects of unchanged presets, so that their rows do not render again. */
+function show(stored: UserPreset[]): void {
+  const shown = new Map(usePresets.getState().presets.map((old) => [JSON.stringify(old), old]))
+  usePresets.setState({ presets: stored.map((next) => shown.get(JSON.stringify(next)) ?? next) })
+}
+
+file.watch(() => show(file.load()))
 
 /** Edits the list as it is stored, not as it is shown, so that two tabs keep each other's work. */
 function commit(edit: (stored: UserPreset[]) => [UserPreset[], UserPreset]): PresetResult {
@@ -39,7 +45,7 @@ function commit(edit: (stored: UserPreset[]) => [UserPreset[], UserPreset]): Pre
       preset = subject
       return edited
     })
-    usePresets.setState({ presets })
+    show(presets)
     return { preset }
   } catch (error) {
     return { problem: error instanceof Refusal ? error.problem : 'notSaved' }

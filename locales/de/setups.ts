@@ -18,7 +18,7 @@ export default {
     hall: 'Kirche/Saal',
     classroom: 'Klassenzimmer',
     outdoor: 'Im Freien',
-    smallMeetingRoom: 'Kleiner Besprechungsraum',
+    smallMeetingRoom: 'Kleiner Sitzungsraum',
   },
   about: {
     speech: 'Eine klare, gleichmäßige Stimme am Pult.',

@@ -1,6 +1,6 @@
 export default {
   title: 'Presets',
-  description: 'Keep a setup for each room or speaker.',
+  description: 'Keep a setup for each room or person.',
   yours: 'Your presets',
   used: '{{used}} of {{max}}',
   empty: 'Save your first setup from the main screen.',

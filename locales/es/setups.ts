@@ -11,7 +11,7 @@ export default {
   names: {
     speech: 'Discurso/Sermón',
     singing: 'Canto en vivo',
-    handheld: 'Micrófono de mano',
+    handheld: 'Micro de mano',
     headset: 'Diadema/Solapa',
     maximumSafety: 'Seguridad máxima',
     conferenceRoom: 'Sala de conferencias',

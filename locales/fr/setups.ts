@@ -12,7 +12,7 @@ export default {
     speech: 'Parole/Sermon',
     singing: 'Chant en direct',
     handheld: 'Micro main',
-    headset: 'Casque/Cravate',
+    headset: 'Cravate/Serre-tête',
     maximumSafety: 'Sécurité maximale',
     conferenceRoom: 'Salle de conférence',
     hall: 'Église/Grande salle',

@@ -11,7 +11,7 @@ export default {
   names: {
     speech: 'Fala/Pregação',
     singing: 'Canto ao vivo',
-    handheld: 'Microfone de mão',
+    handheld: 'Mic de mão',
     headset: 'Headset/Lapela',
     maximumSafety: 'Segurança máxima',
     conferenceRoom: 'Sala de conferências',
