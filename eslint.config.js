@@ -17,6 +17,10 @@ module.exports = defineConfig([
   },
   {
     rules: {
+      // These parse every imported package to find what TypeScript already knows.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': [
         'error',
         {
