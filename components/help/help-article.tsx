@@ -39,7 +39,7 @@ function Points({ points, numbered }: { points: string[]; numbered: boolean }): 
           className={`flex-row gap-3 py-3 ${index > 0 ? 'border-t border-line' : ''}`}
         >
           {numbered && <Text className="font-mono text-accent">{index + 1}</Text>}
-          <Text className="flex-1">
+          <Text className="min-w-0 flex-1">
             <Emphasis text={point} />
           </Text>
         </View>
@@ -52,7 +52,7 @@ function Caution({ text }: { text: string }): ReactElement {
   return (
     <View className="flex-row gap-3 rounded-lg border border-warn/40 bg-warn-soft p-4">
       <Icon as={TriangleAlert} color="warn" />
-      <Text className="flex-1 text-sm">
+      <Text className="min-w-0 flex-1 text-sm">
         <Emphasis text={text} />
       </Text>
     </View>

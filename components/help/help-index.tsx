@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -30,7 +30,7 @@ function Group({ group, articles }: { group: HelpGroup; articles: Article[] }): 
 function Results({ query, articles }: { query: string; articles: Article[] }): ReactElement {
   const { t } = useTranslation('help')
   const search = useMemo(() => createHelpSearch(articles), [articles])
-  const found = search(query)
+  const found = useMemo(() => search(query), [search, query])
   if (found.length > 0) {
     return (
       <TopicList heading={t('search.found', { count: found.length })} articles={found} withLeads />
@@ -50,14 +50,16 @@ export function HelpIndex(): ReactElement {
   const { t } = useTranslation('help')
   const articles = useMemo(() => readArticles(t), [t])
   const [query, setQuery] = useState('')
+  // Typing never waits for the list.
+  const sought = useDeferredValue(query.trim())
 
   return (
     <Screen title={t('title')} back>
       <View className="pt-1">
         <SearchField query={query} onChange={setQuery} />
       </View>
-      {query.trim() ? (
-        <Results query={query.trim()} articles={articles} />
+      {sought ? (
+        <Results query={sought} articles={articles} />
       ) : (
         <>
           {GROUPS.map((group) => (

@@ -1,3 +1,4 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -50,6 +51,7 @@ export function StepFrame({
   const { landscape, compact, wide } = useLayout()
   const column = cn('w-full self-center px-5', landscape ? 'max-w-[960px]' : 'max-w-[560px]')
   const otherWay = secondary && <Button variant="ghost" className="shrink" {...secondary} />
+  const back = { variant: 'outline', label: t('common:back'), onPress: flow.back } as const
   const title = t(`${flow.step}.title`)
 
   // The button that was pressed has gone with its step, so a screen reader needs a new place.
@@ -121,14 +123,12 @@ export function StepFrame({
         <View className={cn(column, 'gap-1')}>
           {!landscape && otherWay}
           <View className="flex-row items-center gap-3">
-            {flow.position > 0 && (
-              <Button
-                variant="outline"
-                className="min-h-12"
-                label={t('common:back')}
-                onPress={flow.back}
-              />
-            )}
+            {flow.position > 0 &&
+              (landscape ? (
+                <Button {...back} className="min-h-12" />
+              ) : (
+                <IconButton {...back} icon={ArrowLeft} className="w-14 self-stretch" />
+              ))}
             {landscape && <View className="flex-1 flex-row justify-end">{otherWay}</View>}
             <Button
               className={cn('min-h-12', landscape ? 'min-w-44 shrink' : 'flex-1')}

@@ -19,7 +19,7 @@ const LOOSELY: SearchOptions = {
   prefix: (word) => word.length > 4,
   boostTerm: (word) => Math.min(word.length, 6) ** 2,
 }
-const MAX_LOOSE_RESULTS = 5
+const MAX_RESULTS = 8
 
 /** Returns a function that gives the articles for a query, best first. */
 export function createHelpSearch(articles: Article[]): (query: string) => Article[] {
@@ -34,7 +34,7 @@ export function createHelpSearch(articles: Article[]): (query: string) => Articl
   return (query) => {
     const exact = index.search(query, { combineWith: 'AND' })
     // A whole question, or a slip of the thumb, still finds something.
-    const hits = exact.length ? exact : index.search(query, LOOSELY).slice(0, MAX_LOOSE_RESULTS)
-    return hits.flatMap((hit) => byId.get(hit.id) ?? [])
+    const hits = exact.length ? exact : index.search(query, LOOSELY)
+    return hits.slice(0, MAX_RESULTS).flatMap((hit) => byId.get(hit.id) ?? [])
   }
 }

@@ -1,8 +1,2 @@
-export {
-  requestPermission,
-  useMicrophoneMissing,
-  usePermission,
-  usePermissionStore,
-  watchPermission,
-} from './store'
+export { useMicrophoneMissing, usePermission, usePermissionStore, watchPermission } from './store'
 export { type PermissionAdvice, usePermissionAdvice } from './use-permission-advice'
