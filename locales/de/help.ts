@@ -56,7 +56,7 @@ export default {
         'Klingen Wörter nach oder erscheint *$t(main:status.holdingBack, {"db":3})*, gehen Sie 3\u00a0dB zurück und bleiben Sie dort.',
       ],
       caution:
-        'Lassen Sie danach *$t(main:predict)* an und die App geöffnet. Sonst vergisst sie den Raum.',
+        'Lassen Sie danach *$t(main:predict)* an und die App geöffnet. Sonst beginnt das Lernen von vorn.',
       keywords: 'anfangen start erstes mal einrichten einpfeifen probe',
     },
     feedback: {
@@ -246,7 +246,7 @@ export default {
         'Sie lernt den Weg vom Lautsprecher zum Mikrofon und rechnet heraus, was zurückkommt. Ändert sich der Raum, lernt sie weiter.',
         'Wenn nötig, verschiebt sie die Stimme um höchstens wenige Hertz. Bei Sprache hört man das kaum; ein lang gesungener Ton kann leicht schweben.',
         '*$t(chain:predict.speed)* finden Sie unter *$t(chain:title)*: *$t(chain:predict.fast)* für ein bewegtes Mikrofon, *$t(chain:predict.slow)* für ein festes.',
-        'Beim Ausschalten sinkt zuerst der Gain, und der Raum wird vergessen.',
+        'Beim Ausschalten sinkt zuerst der Gain. Nach dem Einschalten lernt sie erneut.',
       ],
       keywords: 'unterdrückung rückkopplung frequenzverschiebung tonhöhe tempo anpassung grün',
     },

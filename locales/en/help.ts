@@ -56,7 +56,7 @@ export default {
         'If words start to ring, or you see *$t(main:status.holdingBack, {"db":3})*, come back down 3\u00a0dB and stay there.',
       ],
       caution:
-        'Leave *$t(main:predict)* on and the app open afterwards. Switching either off forgets the room.',
+        'Leave *$t(main:predict)* on and the app open afterwards. Otherwise learning starts again.',
       keywords: 'start begin setup first time how to rehearsal ring out',
     },
     feedback: {
@@ -246,7 +246,7 @@ export default {
         'It learns the path from speaker to microphone and subtracts what comes back. It keeps learning as the room changes.',
         'When it needs to, it shifts the voice by a few hertz at most. You are unlikely to hear that in speech; a long sung note may waver slightly.',
         '*$t(chain:predict.speed)* is in *$t(chain:title)*: *$t(chain:predict.fast)* for a microphone that moves, *$t(chain:predict.slow)* for one that never does.',
-        'Switching it off lowers the gain first, and forgets the room.',
+        'Switching it off lowers the gain first. Switched on again, it goes back to learning.',
       ],
       keywords: 'canceller cancellation pitch shift speed adaptation green',
     },

@@ -56,7 +56,7 @@ export default {
         'Si las palabras resuenan, o si lee *$t(main:status.holdingBack, {"db":3})*, baje 3\u00a0dB y quédese ahí.',
       ],
       caution:
-        'Después deje *$t(main:predict)* activado y la app abierta. De lo contrario, olvida la sala.',
+        'Después deje *$t(main:predict)* activado y la app abierta. De lo contrario, el aprendizaje empieza de nuevo.',
       keywords: 'empezar comenzar primera vez configurar ensayo',
     },
     feedback: {
@@ -246,7 +246,7 @@ export default {
         'Aprende el camino del altavoz al micrófono y resta lo que vuelve. Sigue aprendiendo cuando la sala cambia.',
         'Cuando hace falta, desplaza la voz unos pocos hercios como mucho. Al hablar apenas se nota; una nota larga cantada puede ondular un poco.',
         '*$t(chain:predict.speed)* está en *$t(chain:title)*: *$t(chain:predict.fast)* para un micrófono que se mueve, *$t(chain:predict.slow)* para uno fijo.',
-        'Al desactivarlo, primero baja la ganancia, y olvida la sala.',
+        'Al desactivarlo, primero baja la ganancia. Al reactivarlo, vuelve a aprender.',
       ],
       keywords: 'cancelador antiacople cancelación desplazamiento tono velocidad adaptación verde',
     },

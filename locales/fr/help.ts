@@ -55,7 +55,7 @@ export default {
         'Si les mots résonnent, ou si vous lisez *$t(main:status.holdingBack, {"db":3})*, redescendez de 3\u00a0dB et restez-y.',
       ],
       caution:
-        'Laissez ensuite *$t(main:predict)* activé et l’app ouverte. Sinon, la salle est oubliée.',
+        'Laissez ensuite *$t(main:predict)* activé et l’app ouverte. Sinon, l’analyse recommence.',
       keywords: 'démarrer commencer première fois réglage soundcheck répétition',
     },
     feedback: {
@@ -246,7 +246,7 @@ export default {
         'Il apprend le trajet de l’enceinte au micro et soustrait ce qui revient. Il continue d’apprendre quand la salle change.',
         'Au besoin, il décale la voix de quelques hertz au plus. C’est à peine audible sur la parole\u00a0; une longue note chantée peut onduler légèrement.',
         '*$t(chain:predict.speed)* se règle dans *$t(chain:title)*\u00a0: *$t(chain:predict.fast)* pour un micro qui bouge, *$t(chain:predict.slow)* pour un micro fixe.',
-        'Le désactiver baisse d’abord le gain, et fait oublier la salle.',
+        'Le désactiver baisse d’abord le gain. Réactivé, il reprend son analyse.',
       ],
       keywords: 'anti-larsen annulation décalage fréquence hauteur vitesse adaptation vert',
     },

@@ -56,7 +56,7 @@ export default {
         'Se as palavras começarem a ressoar, ou se aparecer *$t(main:status.holdingBack, {"db":3})*, volte 3\u00a0dB e fique aí.',
       ],
       caution:
-        'Depois, deixe o *$t(main:predict)* ligado e o app aberto. Caso contrário, ele esquece a sala.',
+        'Depois, deixe o *$t(main:predict)* ligado e o app aberto. Caso contrário, o aprendizado recomeça.',
       keywords: 'começar iniciar primeira vez configurar ensaio',
     },
     feedback: {
@@ -246,7 +246,7 @@ export default {
         'Ele aprende o caminho da caixa ao microfone e subtrai o que volta. Continua aprendendo quando a sala muda.',
         'Quando precisa, desloca a voz em poucos hertz, no máximo. Na fala quase não se nota; uma nota longa cantada pode oscilar um pouco.',
         '*$t(chain:predict.speed)* fica em *$t(chain:title)*: *$t(chain:predict.fast)* para um microfone que se move, *$t(chain:predict.slow)* para um fixo.',
-        'Ao desligá-lo, o ganho cai primeiro, e ele esquece a sala.',
+        'Ao desligá-lo, o ganho cai primeiro. Ao religá-lo, ele volta a aprender.',
       ],
       keywords: 'cancelador antimicrofonia cancelamento desvio afinação velocidade adaptação verde',
     },
