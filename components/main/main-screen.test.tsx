@@ -63,6 +63,8 @@ test('the status leads to its own Help topic, and holding back comes first', asy
   expect(status()).toHaveTextContent('needs 48000 Hz!')
   fireEvent.press(status())
   act(() => engine.simulateStatus({ heldBackDb: 5.7 }))
+  expect(screen.queryByTestId('holding-back')).toBeNull()
+  await act(() => jest.advanceTimersByTimeAsync(500))
   fireEvent.press(screen.getByText('holding back 6 dB'))
   expect(mockPush.mock.calls.map(([href]) => href.params.topic)).toEqual([
     'sampleRate',

@@ -35,7 +35,7 @@ function Upright({ compact }: { compact: boolean }): ReactElement {
   return (
     <Column spacing={compact ? 'gap-1.5 px-2 py-1.5' : 'gap-2 p-2'}>
       <TopBar>
-        <SetupLabel className="flex-1 flex-col items-stretch gap-0 pl-1" />
+        <SetupLabel className="min-w-[6.75rem] flex-1 flex-col items-stretch gap-0 pl-0.5" />
       </TopBar>
       <QuickSetupChips />
       <PermissionBanner />

@@ -14,7 +14,7 @@ import { useMicrophoneMissing } from '@/lib/permission'
 import { isPractising, useSettings } from '@/lib/settings'
 
 import { STATUS_TOPICS, statusLineFor, type StatusLine } from './status-line'
-import { useHeldBackDb } from './use-held-back'
+import { useLastingHeldBackDb } from './use-held-back'
 
 const FIGURE = /(\d+\sdB)/
 const INKS: Partial<Record<StatusLine, string>> = {
@@ -32,7 +32,7 @@ export function PredictStatus(): ReactElement {
   const predictOn = useSettings((settings) => settings.lastState.predictOn)
   const line = useEngineStatus((status) => statusLineFor(status, { predictOn, microphoneMissing }))
   const cancelDb = useEngineStatus((status) => Math.max(0, Math.round(status.cancelDb)))
-  const heldBackDb = useHeldBackDb()
+  const heldBackDb = useLastingHeldBackDb()
   const [words, figure, rest] = t(`status.${line}`, { db: format.number(cancelDb) }).split(FIGURE)
 
   return (

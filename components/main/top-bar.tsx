@@ -13,14 +13,14 @@ import { IconButton } from '@/components/ui/button'
 export function TopBar({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation(['main', 'common'])
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="flex-row flex-wrap items-center gap-1.5">
       <IconButton
         icon={Cable}
         variant="outline"
         label={t('audioDevices')}
         onPress={() => router.push('/devices')}
       />
-      <VenueMenu className="max-w-[40%]" />
+      <VenueMenu className="gap-1 pl-2.5 pr-2" />
       {children}
       <View className="-ml-1.5 flex-row">
         <LanguageButton />

@@ -26,7 +26,6 @@ export function xOf(area: PlotArea, freqHz: number): number {
 }
 
 export function yOf(area: PlotArea, depthDb: number): number {
-  'worklet'
   return area.top + area.height * Math.min(1, Math.max(0, depthDb / DEEPEST_DB))
 }
 

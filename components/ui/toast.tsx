@@ -40,7 +40,7 @@ function ToastCard({
       role="alert"
       testID="toast"
       className={cn(
-        'mx-3 min-h-11 max-w-[94%] flex-row items-center gap-2.5 rounded-lg px-4 py-2',
+        'min-h-11 w-full max-w-[420px] flex-row items-center gap-2.5 rounded-lg px-4 py-2',
         error ? 'bg-danger' : 'bg-ink'
       )}
     >
@@ -65,8 +65,8 @@ const CONFIG = { success: ToastCard, error: ToastCard }
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets()
   return (
-    <View className="absolute inset-0" pointerEvents="none">
-      <Toast config={CONFIG} topOffset={insets.top + 6} swipeable={false} />
+    <View className="absolute inset-x-2 inset-y-0" pointerEvents="none">
+      <Toast config={CONFIG} topOffset={insets.top + 8} swipeable={false} />
     </View>
   )
 }
