@@ -69,7 +69,7 @@ export default {
       predict: 'That is feedback. Turn Predict on.',
       wait: 'Give Predict about 20 seconds to learn.',
       further: 'Now raise the fader much further.',
-      done: 'Without Predict, this gain would howl.',
+      done: 'Without Predict, this would howl.',
     },
   },
 }
