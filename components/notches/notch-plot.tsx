@@ -44,10 +44,10 @@ export function NotchPlot({
   const [height, setHeight] = useState(LEAST_HEIGHT)
   const underLabels = labelsAbove !== null
   const area = useMemo(() => plotAreaIn(width, height, underLabels), [width, height, underLabels])
-  const bend = area.top * 0.7
+  const bend = area.top / 2
   const leaders = (labelsAbove ?? []).map((box, position) => {
     const [from, to] = [box.left + box.width / 2, xs[position]]
-    return `M${from} 0C${from} ${bend} ${to} ${area.top - bend} ${to} ${area.top}`
+    return `M${from} 0C${from} ${bend} ${to} ${bend} ${to} ${area.top}`
   })
 
   // To a keyboard or a screen reader the plot is a slider over the bars, with "none" at its foot.
