@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 
 declare global {
-  /** Plays one array of samples on each input channel, once or in a loop. */
-  var feedInput: (channels: number[][], loop?: boolean) => void
+  /** Plays one array of samples on each input channel. */
+  var feedInput: (channels: number[][]) => void
   /** Takes every device whose label matches out of the browser's list, and puts the others back. */
   var unplug: (label: RegExp | null) => void
   var microphoneTrack: MediaStreamTrack
@@ -14,10 +14,10 @@ export async function installFloatInput(page: Page) {
     Object.assign(AudioContext.prototype, {
       createMediaStreamSource(this: AudioContext) {
         const input = this.createGain()
-        globalThis.feedInput = (channels, loop = false) => {
+        globalThis.feedInput = (channels) => {
           const buffer = this.createBuffer(channels.length, channels[0].length, this.sampleRate)
           channels.forEach((samples, index) => buffer.getChannelData(index).set(samples))
-          const source = new AudioBufferSourceNode(this, { buffer, loop })
+          const source = new AudioBufferSourceNode(this, { buffer })
           source.connect(input)
           source.start()
         }
