@@ -5,12 +5,12 @@ import path from 'node:path'
 import { generateSW } from 'workbox-build'
 
 import { writePages } from './pages.mjs'
-import { relocateScripts } from './relocate.mjs'
+import { finishScripts } from './scripts.mjs'
 
 const site = path.resolve(process.argv[2])
 const marker = process.env.WEB_BASE_URL
 
-await relocateScripts(site, marker)
+await finishScripts(site, marker)
 await writePages(site, await readFile(path.join(site, 'index.html'), 'utf8'), marker)
 
 // A new version waits until the app is closed, so a running page never meets a newer engine.
