@@ -1,5 +1,7 @@
 import { defineConfig } from '@playwright/test'
 
+import { chromiumOptions } from './e2e/support/chromium'
+
 const PORT = process.env.E2E_PORT ?? '4173'
 
 // E2E_BASE_URL points the tests at a running server. Without it they serve the build in dist/.
@@ -16,6 +18,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: givenUrl ?? `http://localhost:${PORT}`,
+    launchOptions: chromiumOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     serviceWorkers: 'block',

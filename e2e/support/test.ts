@@ -20,18 +20,24 @@ export const test = base.extend<Options>({
   allowMicrophone: [true, { option: true }],
   permissions: ({ allowMicrophone }, provide) => provide(allowMicrophone ? ['microphone'] : []),
 
-  // A browser for each test, since the microphone's file is a launch flag.
-  context: async ({ playwright, microphone, allowMicrophone, headless }, provide, testInfo) => {
+  // Both options are launch flags, so a test that sets one gets a browser of its own.
+  context: async (
+    { browser: shared, microphone, allowMicrophone, headless },
+    provide,
+    testInfo
+  ) => {
     let wav = microphone?.wav
     if (typeof wav === 'function') {
       mkdirSync(testInfo.outputDir, { recursive: true })
       writeFileSync(testInfo.outputPath('microphone.wav'), wav())
       wav = testInfo.outputPath('microphone.wav')
     }
-    const options = chromiumOptions({ wav, allowMicrophone })
-    const browser = await playwright.chromium.launch({ ...options, headless })
-    await provide(await browser.newContext())
-    await browser.close()
+    const options = { ...chromiumOptions({ wav, allowMicrophone }), headless }
+    const own = wav || !allowMicrophone ? await shared.browserType().launch(options) : null
+    const context = await (own ?? shared).newContext()
+    await provide(context)
+    await context.close()
+    await own?.close()
   },
 
   page: async ({ page }, provide) => {

@@ -26,7 +26,8 @@ need() {
   read -ra packages <<<"$(cut -d'|' -f"$(have apt-get && echo 3 || echo 4)" <<<"$missing" | xargs)"
   echo "Installing ${packages[*]}"
   if have apt-get; then
-    as_root apt-get update -qq || true
+    [[ -n ${apt_is_fresh:-} ]] || as_root apt-get update -qq || true
+    apt_is_fresh=1
     as_root env DEBIAN_FRONTEND=noninteractive \
       apt-get install -y -qq --no-install-recommends "${packages[@]}" >/dev/null || true
   elif have brew; then
