@@ -40,7 +40,7 @@ export function PredictStatus(): ReactElement {
       role="button"
       onPress={() => router.push(helpHref(heldBackDb > 0 ? 'holdingBack' : STATUS_TOPICS[line]))}
       accessibilityHint={t('common:help')}
-      className="min-h-11 shrink grow-[4] basis-[6.5rem] flex-row items-center rounded-md py-0.5 pl-2.5 pr-1 active:opacity-60"
+      className="min-h-11 shrink grow-[4] basis-[6.5rem] flex-row items-center rounded-md pl-2.5 pr-1 active:opacity-60"
     >
       <View className="flex-1">
         <Text
@@ -50,7 +50,7 @@ export function PredictStatus(): ReactElement {
         >
           {words}
           {figure !== undefined && (
-            <Text variant="number" className="font-semibold text-[1.375rem] leading-[1.625rem]">
+            <Text variant="number" className="font-semibold text-[1.375rem] leading-[1.5rem]">
               {figure}
             </Text>
           )}

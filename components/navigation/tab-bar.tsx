@@ -13,7 +13,7 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
 
-export const TABS = [
+const TABS = [
   { route: 'index', name: 'main', icon: AudioWaveform },
   { route: 'chain', name: 'chain', icon: SlidersVertical },
   { route: 'presets', name: 'presets', icon: Bookmark },

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import type { ReactElement, ReactNode, Ref } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -18,11 +18,8 @@ interface ScreenProps {
   back?: boolean
   /** Buttons at the right of the title. */
   actions?: ReactNode
-  /** Stays in view below the content. */
-  footer?: ReactNode
   /** False for content that scrolls by itself. */
   scroll?: boolean
-  scrollRef?: Ref<ScrollView>
   children: ReactNode
 }
 
@@ -51,9 +48,7 @@ export function Screen({
   description,
   back,
   actions,
-  footer,
   scroll = true,
-  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const { t } = useTranslation('common')
@@ -76,7 +71,6 @@ export function Screen({
       </View>
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
@@ -85,11 +79,6 @@ export function Screen({
         </ScrollView>
       ) : (
         <View className={cn(COLUMN, 'flex-1 gap-3')}>{content}</View>
-      )}
-      {footer && (
-        <View className="border-t border-line bg-card py-2">
-          <View className={COLUMN}>{footer}</View>
-        </View>
       )}
     </SafeScreen>
   )

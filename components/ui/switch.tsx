@@ -4,7 +4,6 @@ import { Pressable, View } from 'react-native'
 import { cn } from '@/lib/cn'
 
 import { keyHandlers } from './accessibility'
-import { Text } from './text'
 
 export interface SwitchProps extends Omit<ComponentProps<typeof Pressable>, 'onPress'> {
   label: string
@@ -67,25 +66,6 @@ export function SwitchTrack({
 export function Switch(props: SwitchProps): ReactElement {
   return (
     <SwitchSurface className="justify-center" {...props}>
-      <SwitchTrack checked={props.checked} />
-    </SwitchSurface>
-  )
-}
-
-export function SwitchRow({
-  description,
-  ...props
-}: SwitchProps & { description?: string }): ReactElement {
-  return (
-    <SwitchSurface
-      className="flex-row items-center gap-3"
-      accessibilityHint={description}
-      {...props}
-    >
-      <View className="flex-1 gap-0.5">
-        <Text variant="label">{props.label}</Text>
-        {description !== undefined && <Text variant="muted">{description}</Text>}
-      </View>
       <SwitchTrack checked={props.checked} />
     </SwitchSurface>
   )

@@ -4,13 +4,10 @@ export default {
   cancel: 'Abbrechen',
   save: 'Speichern',
   delete: 'Löschen',
-  done: 'Fertig',
   continue: 'Weiter',
   help: 'Hilfe',
   helpOn: 'Hilfe: {{topic}}',
   dismiss: 'Ausblenden',
-  on: 'An',
-  off: 'Aus',
   tabs: {
     label: 'Bereiche',
     main: 'Start',

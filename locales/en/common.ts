@@ -4,13 +4,10 @@ export default {
   cancel: 'Cancel',
   save: 'Save',
   delete: 'Delete',
-  done: 'Done',
   continue: 'Continue',
   help: 'Help',
   helpOn: 'Help: {{topic}}',
   dismiss: 'Dismiss',
-  on: 'On',
-  off: 'Off',
   tabs: {
     label: 'Screens',
     main: 'Main',

@@ -4,13 +4,10 @@ export default {
   cancel: 'Cancelar',
   save: 'Guardar',
   delete: 'Eliminar',
-  done: 'Listo',
   continue: 'Continuar',
   help: 'Ayuda',
   helpOn: 'Ayuda: {{topic}}',
   dismiss: 'Descartar',
-  on: 'Activado',
-  off: 'Desactivado',
   tabs: {
     label: 'Pantallas',
     main: 'Principal',

@@ -4,13 +4,10 @@ export default {
   cancel: 'Annuler',
   save: 'Enregistrer',
   delete: 'Supprimer',
-  done: 'Terminé',
   continue: 'Continuer',
   help: 'Aide',
   helpOn: 'Aide\u00a0: {{topic}}',
   dismiss: 'Masquer',
-  on: 'Activé',
-  off: 'Désactivé',
   tabs: {
     label: 'Écrans',
     main: 'Principal',

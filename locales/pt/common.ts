@@ -4,13 +4,10 @@ export default {
   cancel: 'Cancelar',
   save: 'Salvar',
   delete: 'Excluir',
-  done: 'Concluído',
   continue: 'Continuar',
   help: 'Ajuda',
   helpOn: 'Ajuda: {{topic}}',
   dismiss: 'Dispensar',
-  on: 'Ligado',
-  off: 'Desligado',
   tabs: {
     label: 'Telas',
     main: 'Principal',
