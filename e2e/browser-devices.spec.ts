@@ -63,6 +63,7 @@ test('a dead channel is reported, another can be chosen, and the test tone passe
     expect(await meterDb(page, 'input')).toBe(-20)
   }).toPass({ timeout: 15_000 })
   await expect(page.getByRole('alert')).toHaveCount(0)
+  await expect(page.getByRole('radio', { name: /In use/i })).toHaveCount(2)
 
   await expect(async () => {
     await page.getByRole('button', { name: 'Test tone' }).click()
@@ -87,4 +88,14 @@ test('taking the permission away stops the engine, and giving it back starts it 
   await expectInput(page)
   await expect(page.getByRole('alert')).toHaveCount(0)
   expect((await listen(page, 400)).peakDb).toBe(-Infinity)
+})
+
+test('an engine that fails to load is reported, and can be tried again', async ({ page }) => {
+  await page.route('**/engine.wasm', (route) => route.fulfill({ status: 503 }))
+  await openApp(page)
+  await expect(page.getByRole('alert')).toContainText('The audio could not start')
+  await page.unrouteAll()
+  await page.getByRole('button', { name: 'Try again' }).click()
+  await expectInput(page)
+  await expect(page.getByRole('alert')).toHaveCount(0)
 })
