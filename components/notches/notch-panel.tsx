@@ -18,7 +18,7 @@ function Header(): ReactElement {
   const canProcess = useCanProcess()
   return (
     <View className="flex-row flex-wrap items-center justify-between pl-3">
-      <View className="shrink grow basis-[6.25rem] flex-row flex-wrap items-baseline gap-x-2">
+      <View className="shrink grow basis-[7.5rem] flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="heading" className="text-[0.9375rem] leading-[1.25rem]">
           {t('notches.title')}
         </Text>
@@ -28,7 +28,7 @@ function Header(): ReactElement {
       </View>
       <Button
         variant="ghost"
-        className="px-3"
+        className="grow basis-[5.5rem] justify-end py-0 pl-0 pr-3"
         label={t('notches.clear')}
         disabled={!canProcess || used === 0}
         onPress={() => audioEngine.clearNotches()}
