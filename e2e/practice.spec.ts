@@ -31,7 +31,7 @@ test('the Practice room rings, then holds 12 dB past its howl point with Predict
     await page.getByTestId('predict').click()
     await expect(status).toHaveText('learning the room…')
     await expect(status).toHaveText(CANCELLING, LEARNING)
-    await expect(coach).toContainText('much further')
+    await expect(coach).toContainText(/raise the fader to −3\sdB/)
   })
 
   await test.step('the whole gain is given, and nothing howls', async () => {
@@ -49,6 +49,7 @@ test('the Practice room rings, then holds 12 dB past its howl point with Predict
     expect(Math.max(...peaksDb)).toBeGreaterThan(-24)
     expect(Math.max(...peaksDb)).toBeLessThan(-3)
     expect(Number((await status.innerText()).match(/\d+/))).toBeGreaterThanOrEqual(10)
+    await expect(coach).toContainText(/12\sdB past the howl point/)
     await screenshot(page, 'cancelling')
   })
 

@@ -80,12 +80,16 @@ test('a stall is named, rather than the pause that it causes', async () => {
 })
 
 test.each([
-  [true, 'off', -24, 'unmute'],
-  [false, 'off', -24, 'raise'],
-  [false, 'off', -12, 'predict'],
-  [false, 'learning', -12, 'wait'],
-  [false, 'cancelling', -12, 'further'],
-  [false, 'cancelling', 0, 'done'],
-] as const)('Practice, muted %s, %s, at %d dB: %s', (muted, predictPhase, gainDb, step) => {
-  expect(practiceStep({ muted, predictPhase }, gainDb)).toBe(step)
+  [{ muted: true }, -24, false, 'unmute'],
+  [{}, -24, false, 'raise'],
+  [{}, -12, false, 'raise'],
+  [{}, -12, true, 'predict'],
+  [{}, -9, false, 'predict'],
+  [{ predictPhase: 'learning' }, -12, true, 'wait'],
+  [{ predictPhase: 'cancelling' }, -12, true, 'further'],
+  [{ predictPhase: 'cancelling' }, 0, true, 'done'],
+  [{ predictPhase: 'cancelling', heldBackDb: 8 }, 12, true, 'heldBack'],
+] as const)('Practice, %j, at %d dB, notched %s: %s', (status, gainDb, notched, step) => {
+  const quiet = { muted: false, predictPhase: 'off', heldBackDb: 0 } as const
+  expect(practiceStep({ ...quiet, ...status }, { gainDb, notched })).toBe(step)
 })

@@ -1,18 +1,23 @@
 import { type EngineStatus, PRACTICE_HOWL_POINT_DB } from '@/modules/audio-engine'
 
-export type PracticeStep = 'unmute' | 'raise' | 'predict' | 'wait' | 'further' | 'done'
+export type PracticeStep = 'unmute' | 'raise' | 'predict' | 'wait' | 'further' | 'heldBack' | 'done'
 
+/** Here the room rings for certain. */
+export const RINGING_GAIN_DB = PRACTICE_HOWL_POINT_DB + 6
 /** Far enough past the howl point that the notches alone would not have held it. */
-const PROVEN_DB = 12
+export const PROVEN_GAIN_DB = PRACTICE_HOWL_POINT_DB + 12
 
-/** What a newcomer should try next. */
+/** What a newcomer should try next. It claims no ring and no gain that they have not heard. */
 export function practiceStep(
-  { muted, predictPhase }: Pick<EngineStatus, 'muted' | 'predictPhase'>,
-  gainDb: number
+  { muted, predictPhase, heldBackDb }: Pick<EngineStatus, 'muted' | 'predictPhase' | 'heldBackDb'>,
+  { gainDb, notched }: { gainDb: number; notched: boolean }
 ): PracticeStep {
-  const pastHowlPointDb = gainDb - PRACTICE_HOWL_POINT_DB
   if (muted) return 'unmute'
   if (predictPhase === 'learning') return 'wait'
-  if (predictPhase === 'cancelling') return pastHowlPointDb >= PROVEN_DB ? 'done' : 'further'
-  return pastHowlPointDb > 0 ? 'predict' : 'raise'
+  if (predictPhase === 'cancelling') {
+    if (gainDb < PROVEN_GAIN_DB) return 'further'
+    return heldBackDb >= 1 ? 'heldBack' : 'done'
+  }
+  const rings = gainDb >= RINGING_GAIN_DB || (notched && gainDb > PRACTICE_HOWL_POINT_DB)
+  return rings ? 'predict' : 'raise'
 }

@@ -30,6 +30,8 @@ afterEach(() => happen(disconnect))
 test('it follows what the operator does, and leaves once the gain has been raised', async () => {
   expect(hint()).toHaveTextContent(/Pick a Quick Setup/)
   await happen(() => updateSettings({ activePresetId: 'speech' }))
+  expect(hint()).toHaveTextContent(/fader down to about −20/)
+  await happen(() => changeChain({ masterGainDb: -18 }))
   expect(hint()).toHaveTextContent(/Turn Predict on/)
   await happen(() => setPredict(true))
   expect(hint()).toHaveTextContent(/Talk into the mic/)
@@ -44,6 +46,7 @@ test('it follows what the operator does, and leaves once the gain has been raise
 })
 
 test('it never says to raise the gain while Predict is off', async () => {
+  await happen(() => changeChain({ masterGainDb: -20 }))
   await happen(() => setPredict(true), 1000)
   expect(hint()).toHaveTextContent(/raise the gain/)
   await happen(() => setPredict(false))

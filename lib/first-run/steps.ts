@@ -1,9 +1,18 @@
-export const FIRST_RUN_STEPS = ['setup', 'predict', 'talk', 'gain'] as const
+export const FIRST_RUN_STEPS = ['setup', 'lower', 'predict', 'talk', 'gain'] as const
 
-export const FIRST_RUN_FINISHED = FIRST_RUN_STEPS.length
+export type FirstRunStep = (typeof FIRST_RUN_STEPS)[number]
+
+/** Values of the stored `firstRunStep`, which starts at 0. */
+export const FIRST_RUN_BEGUN = 1
+export const FIRST_RUN_FINISHED = 4
+
+/** Where a sound check starts. Every setup puts the fader far higher. */
+export const STARTING_GAIN_DB = -20
+const NEAR_ENOUGH_DB = 4
 
 interface Progress {
   setupChosen: boolean
+  gainDb: number
   predictOn: boolean
   cancelling: boolean
 }
@@ -12,8 +21,8 @@ interface Progress {
  * The step that the operator is at, from what they have really done. It goes back when Predict
  * does, so that nobody is told to raise the gain without protection.
  */
-export function firstRunStepFor(stored: number, progress: Progress): number {
-  if (stored >= FIRST_RUN_FINISHED) return FIRST_RUN_FINISHED
-  if (progress.predictOn) return FIRST_RUN_STEPS.indexOf(progress.cancelling ? 'gain' : 'talk')
-  return FIRST_RUN_STEPS.indexOf(progress.setupChosen || stored > 0 ? 'predict' : 'setup')
+export function firstRunStepFor(progress: Progress): FirstRunStep {
+  if (progress.predictOn) return progress.cancelling ? 'gain' : 'talk'
+  if (!progress.setupChosen) return 'setup'
+  return progress.gainDb > STARTING_GAIN_DB + NEAR_ENOUGH_DB ? 'lower' : 'predict'
 }

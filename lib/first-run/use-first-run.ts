@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { useEngineStatus } from '@/lib/engine'
 import { isPractising, updateSettings, useSettings } from '@/lib/settings'
 
-import { FIRST_RUN_FINISHED, FIRST_RUN_STEPS, firstRunStepFor } from './steps'
+import { FIRST_RUN_BEGUN, FIRST_RUN_FINISHED, firstRunStepFor, type FirstRunStep } from './steps'
 
 /** The hint outstays the last fader move by this long, so the screen holds still under a finger. */
 const LINGER_MS = 5000
@@ -26,24 +26,28 @@ function finishOnceGainIsRaised(): () => void {
   }
 }
 
-/** The position in FIRST_RUN_STEPS to show, or `null` when there is none. */
-export function useFirstRunStep(): number | null {
-  const stored = useSettings((settings) => settings.firstRunStep)
-  const practising = useSettings(isPractising)
-  const reached = firstRunStepFor(stored, {
-    setupChosen: useSettings((settings) => settings.activePresetId !== null),
-    predictOn: useSettings((settings) => settings.lastState.predictOn),
-    cancelling: useEngineStatus((status) => status.predictPhase === 'cancelling'),
+/** The step to show, or `null` when there is none. */
+export function useFirstRunStep(): FirstRunStep | null {
+  const cancelling = useEngineStatus((status) => status.predictPhase === 'cancelling')
+  const begun = useSettings((settings) => settings.firstRunStep >= FIRST_RUN_BEGUN)
+  const step = useSettings((settings) => {
+    // What is done in the Practice room is no progress in the real one.
+    if (settings.firstRunStep >= FIRST_RUN_FINISHED || isPractising(settings)) return null
+    return firstRunStepFor({
+      setupChosen: begun || settings.activePresetId !== null,
+      gainDb: settings.lastState.masterGainDb,
+      predictOn: settings.lastState.predictOn,
+      cancelling,
+    })
   })
-  // What is done in the Practice room is no progress in the real one.
-  const step = practising || reached === FIRST_RUN_FINISHED ? null : reached
 
   useEffect(() => {
-    if (step !== null && step > stored) updateSettings({ firstRunStep: step })
-  }, [step, stored])
+    if (step !== null && step !== 'setup' && !begun)
+      updateSettings({ firstRunStep: FIRST_RUN_BEGUN })
+  }, [step, begun])
 
   useEffect(() => {
-    if (step === FIRST_RUN_STEPS.indexOf('gain')) return finishOnceGainIsRaised()
+    if (step === 'gain') return finishOnceGainIsRaised()
   }, [step])
 
   return step

@@ -66,11 +66,12 @@ export default {
     leave: 'Verlassen',
     step: {
       unmute: 'Tippen Sie auf „$t(main:unmute)“, um die Stimme zu hören.',
-      raise: 'Heben Sie den Fader an, bis es pfeift.',
+      raise: 'Heben Sie den Fader Richtung {{ringDb}} an, bis es pfeift.',
       predict: 'Das ist Rückkopplung. Schalten Sie Predict ein.',
       wait: 'Geben Sie Predict etwa 20 Sekunden.',
-      further: 'Heben Sie den Fader jetzt viel weiter an.',
-      done: 'Ohne Predict würde es jetzt pfeifen.',
+      further: 'Heben Sie den Fader jetzt auf {{provenDb}} an.',
+      heldBack: 'Die App hält den Gain zurück. Bleibt das so, senken Sie den Fader.',
+      done: '{{pastDb}} über der Koppelgrenze. Ohne Predict würde es pfeifen.',
     },
   },
 }

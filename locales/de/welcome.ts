@@ -51,6 +51,7 @@ export default {
   },
   hint: {
     setup: 'Wählen Sie ein Schnell-Setup oder einen Raum.',
+    lower: 'Ziehen Sie den Fader auf etwa {{db}}.',
     predict: 'Schalten Sie Predict ein. Der Ton blendet ein.',
     talk: 'Sprechen Sie 30 Sekunden ins Mikrofon.',
     gain: 'Erhöhen Sie jetzt langsam den Gain.',

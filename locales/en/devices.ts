@@ -65,11 +65,12 @@ export default {
     leave: 'Leave',
     step: {
       unmute: 'Tap “$t(main:unmute)” to hear the voice.',
-      raise: 'Raise the fader until the room rings.',
+      raise: 'Raise the fader towards {{ringDb}}, until the room rings.',
       predict: 'That is feedback. Turn Predict on.',
       wait: 'Give Predict about 20 seconds to learn.',
-      further: 'Now raise the fader much further.',
-      done: 'Without Predict, this would howl.',
+      further: 'Now raise the fader to {{provenDb}}.',
+      heldBack: 'The app is holding the gain back. If that lasts, lower the fader.',
+      done: '{{pastDb}} past the howl point. Without Predict, this would howl.',
     },
   },
 }

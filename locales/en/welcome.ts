@@ -51,6 +51,7 @@ export default {
   },
   hint: {
     setup: 'Pick a Quick Setup or a Venue.',
+    lower: 'Pull the fader down to about {{db}}.',
     predict: 'Turn Predict on. The sound fades in.',
     talk: 'Talk into the mic for 30 seconds.',
     gain: 'Now raise the gain, slowly.',

@@ -66,11 +66,12 @@ export default {
     leave: 'Salir',
     step: {
       unmute: 'Toque «$t(main:unmute)» para oír la voz.',
-      raise: 'Suba el fader hasta que se acople.',
+      raise: 'Suba el fader hacia {{ringDb}}, hasta que se acople.',
       predict: 'Eso es un acople. Active Predict.',
       wait: 'Deje a Predict unos 20 segundos.',
-      further: 'Ahora suba el fader mucho más.',
-      done: 'Sin Predict, esta ganancia se acoplaría.',
+      further: 'Ahora suba el fader a {{provenDb}}.',
+      heldBack: 'La app retiene la ganancia. Si sigue así, baje el fader.',
+      done: '{{pastDb}} por encima del punto de acople. Sin Predict, pitaría.',
     },
   },
 }

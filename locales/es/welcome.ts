@@ -51,6 +51,7 @@ export default {
   },
   hint: {
     setup: 'Elija un ajuste rápido o un recinto.',
+    lower: 'Baje el fader hasta unos {{db}}.',
     predict: 'Active Predict. El sonido entra poco a poco.',
     talk: 'Hable 30 segundos al micrófono.',
     gain: 'Ahora suba la ganancia, despacio.',

@@ -66,11 +66,12 @@ export default {
     leave: 'Quitter',
     step: {
       unmute: 'Touchez «\u00a0$t(main:unmute)\u00a0» pour entendre la voix.',
-      raise: 'Montez le fader jusqu’au larsen.',
+      raise: 'Montez le fader vers {{ringDb}}, jusqu’au larsen.',
       predict: 'C’est le larsen. Activez Predict.',
       wait: 'Laissez à Predict environ 20\u00a0secondes.',
-      further: 'Montez maintenant le fader bien plus haut.',
-      done: 'Sans Predict, ce gain partirait en larsen.',
+      further: 'Montez maintenant le fader à {{provenDb}}.',
+      heldBack: 'L’app retient le gain. Si cela dure, baissez le fader.',
+      done: '{{pastDb}} au-delà du seuil de larsen. Sans Predict, cela sifflerait.',
     },
   },
 }

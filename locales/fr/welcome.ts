@@ -51,6 +51,7 @@ export default {
   },
   hint: {
     setup: 'Choisissez un réglage rapide ou un lieu.',
+    lower: 'Baissez le fader vers {{db}}.',
     predict: 'Activez Predict. Le son arrive en douceur.',
     talk: 'Parlez 30 secondes dans le micro.',
     gain: 'Montez le gain, lentement.',

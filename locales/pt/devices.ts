@@ -65,11 +65,12 @@ export default {
     leave: 'Sair',
     step: {
       unmute: 'Toque em “$t(main:unmute)” para ouvir a voz.',
-      raise: 'Suba o fader até dar microfonia.',
+      raise: 'Suba o fader rumo a {{ringDb}}, até dar microfonia.',
       predict: 'Isso é microfonia. Ligue o Predict.',
       wait: 'Dê ao Predict uns 20 segundos.',
-      further: 'Agora suba bem mais o fader.',
-      done: 'Sem o Predict, este ganho daria microfonia.',
+      further: 'Agora suba o fader para {{provenDb}}.',
+      heldBack: 'O app está segurando o ganho. Se continuar, abaixe o fader.',
+      done: '{{pastDb}} acima do ponto de microfonia. Sem o Predict, apitaria.',
     },
   },
 }

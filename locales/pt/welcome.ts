@@ -51,6 +51,7 @@ export default {
   },
   hint: {
     setup: 'Escolha um ajuste rápido ou um local.',
+    lower: 'Abaixe o fader para cerca de {{db}}.',
     predict: 'Ligue o Predict. O som entra aos poucos.',
     talk: 'Fale 30 segundos ao microfone.',
     gain: 'Agora suba o ganho, devagar.',
