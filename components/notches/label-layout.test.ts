@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { labelAt, layOutLabels } from './label-layout'
 import { plotAreaIn, xOf } from './plot-scale'
 
-const PHONE = { width: 342, textScale: 1, tall: false }
+const PHONE = { width: 342, textScale: 1, shallow: false }
 const placesOf = (freqsHz: number[], width: number) =>
   freqsHz.map((hz) => xOf(plotAreaIn(width, 200), hz)).sort((a, b) => a - b)
 
@@ -11,7 +11,7 @@ test('every label is inside the panel, in order, clear of the others and at leas
   const rooms = fc.record({
     width: fc.integer({ min: 200, max: 1400 }),
     textScale: fc.constantFrom(1, 1.2, 1.5),
-    tall: fc.boolean(),
+    shallow: fc.boolean(),
   })
   const banks = fc.array(fc.integer({ min: 20, max: 20000 }), { maxLength: 24, size: 'max' })
   fc.assert(
@@ -22,6 +22,7 @@ test('every label is inside the panel, in order, clear of the others and at leas
       boxes.forEach((box, position) => {
         const next = boxes[position + 1]
         expect(box.width).toBeGreaterThan(54.9 * textScale)
+        expect(box.height).toBeGreaterThanOrEqual(room.shallow ? 38 : 44)
         expect(box.left).toBeGreaterThanOrEqual(0)
         expect(box.left + box.width).toBeLessThanOrEqual(room.width)
         expect(box.top + box.height).toBeLessThan(height + 1e-6)

@@ -3,7 +3,8 @@ const LABEL_WIDTH = 55
 const EASY_WIDTH = 61
 const MARGIN = 4
 const FINGER = 44
-const TIGHT_ROW = 34
+/** A phone on its side has this much height for labels, beside the lowest plot that can be read. */
+const SHALLOW_HEIGHT = 152
 /** With few notches the labels grow, up to this much, to be read from further away. */
 const MOST_GROWTH = 1.25
 
@@ -53,12 +54,15 @@ interface Room {
   width: number
   /** The least that the text may be scaled by, from the reader's text size. */
   textScale: number
-  /** Whether there is height for rows as high as a finger. */
-  tall: boolean
+  /** A phone on its side, where four rows as high as a finger would push the plot out of view. */
+  shallow: boolean
 }
 
 /** Places a label for each bar, given the bars' sorted positions. It depends on no depth. */
-export function layOutLabels(xs: number[], { width, textScale: least, tall }: Room): LabelLayout {
+export function layOutLabels(
+  xs: number[],
+  { width, textScale: least, shallow }: Room
+): LabelLayout {
   const length = width - 2 * MARGIN
   const mostColumns = Math.max(1, Math.floor(length / (LABEL_WIDTH * least)))
   const rows = Math.max(1, Math.ceil(xs.length / mostColumns))
@@ -69,7 +73,7 @@ export function layOutLabels(xs: number[], { width, textScale: least, tall }: Ro
     const textScale = Math.min(least * MOST_GROWTH, roomToGrow)
     const size = {
       width: Math.min(length / columns, EASY_WIDTH * textScale),
-      height: (tall ? FINGER : TIGHT_ROW + 2) * least,
+      height: FINGER * least,
     }
     const centres = spread(
       xs.map((x) => x - MARGIN),
@@ -84,13 +88,14 @@ export function layOutLabels(xs: number[], { width, textScale: least, tall }: Ro
     return { overBars: true, boxes, height: size.height, textScale }
   }
 
-  const size = { width: length / columns, height: (tall ? FINGER : TIGHT_ROW) * least }
+  const rowHeight = shallow ? Math.min(FINGER, SHALLOW_HEIGHT / Math.min(rows, 4)) : FINGER
+  const size = { width: length / columns, height: rowHeight * least }
   const boxes = xs.map((_, position) => ({
     ...size,
     left: MARGIN + (position % columns) * size.width,
     top: Math.floor(position / columns) * size.height,
   }))
-  const textScale = Math.min(least * (tall ? MOST_GROWTH : 1.08), roomToGrow)
+  const textScale = Math.min(least * (rowHeight < FINGER ? 1.08 : MOST_GROWTH), roomToGrow)
   return { overBars: false, boxes, height: rows * size.height, textScale }
 }
 

@@ -13,13 +13,11 @@ import { pickBar, positionOf } from './picking'
 import { plotAreaIn, xOf } from './plot-scale'
 
 const MOST_TEXT_SCALE = 1.5
-/** Up to this many labels, an upright phone has the height for readout rows a finger high. */
-const FEW = 12
 
 /** The plot with its labels, and which notch is pinned. */
 export function NotchDisplay({ width }: { width: number }): ReactElement {
   const freqsHz = useNotches(useShallow((notches) => notches.map(({ freqHz }) => freqHz)))
-  const { compact, wide } = useLayout()
+  const { compact, landscape } = useLayout()
   const { fontScale } = useWindowDimensions()
   const [chosen, setChosen] = useState<ShownNotch | null>(null)
 
@@ -28,7 +26,7 @@ export function NotchDisplay({ width }: { width: number }): ReactElement {
   const labels = layOutLabels(xs, {
     width,
     textScale: Math.min(MOST_TEXT_SCALE, Math.max(1, fontScale)),
-    tall: wide || (!compact && xs.length <= FEW),
+    shallow: compact && landscape,
   })
 
   const pinned = useNotches((notches) => positionOf(notches, chosen))

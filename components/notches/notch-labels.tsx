@@ -71,7 +71,7 @@ const Label = memo(function Label({
       style={[styles.box, box, pinned && styles.pinned]}
     >
       <Line style={styles.frequency}>{frequency}</Line>
-      <Line style={styles[notch.phase]}>{ARROWS[notch.phase] + depth}</Line>
+      <Line style={styles[notch.phase]}>{depth + ARROWS[notch.phase]}</Line>
     </View>
   )
 })
