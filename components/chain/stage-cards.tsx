@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -9,17 +9,17 @@ import { StageCard, StageChoice, StageSlider } from './stage-card'
 
 type Stage = 'predict' | 'notches' | 'deEsser' | 'clarity' | 'presence' | 'leveler' | 'limiter'
 
-/** One card a stage, in the order of the signal; two columns where they fit. */
-export function StageCards(): ReactElement {
+function useStageWords(): (stage: Stage) => { title: string; description: string } {
+  const { t } = useTranslation('chain')
+  return (stage) => ({ title: t(`${stage}.title`), description: t(`${stage}.description`) })
+}
+
+function FeedbackCards(): ReactElement {
   const { t } = useTranslation('chain')
   const format = useFormat()
-  const words = (stage: Stage): { title: string; description: string } => ({
-    title: t(`${stage}.title`),
-    description: t(`${stage}.description`),
-  })
-
+  const words = useStageWords()
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <>
       <StageCard field="predictOn" onSwitch={setPredict} {...words('predict')}>
         <StageChoice
           field="predictSpeed"
@@ -46,6 +46,16 @@ export function StageCards(): ReactElement {
           labelOf={(level) => t(`notches.${level}`)}
         />
       </StageCard>
+    </>
+  )
+}
+
+function VoiceCards(): ReactElement {
+  const { t } = useTranslation('chain')
+  const format = useFormat()
+  const words = useStageWords()
+  return (
+    <>
       <StageCard field="deEsserOn" {...words('deEsser')}>
         <StageSlider
           field="deEssThreshDb"
@@ -92,6 +102,23 @@ export function StageCards(): ReactElement {
           format={(db) => format.dbfs(db, { digits: 1 })}
         />
       </StageCard>
+    </>
+  )
+}
+
+/** Waits for the first frame, which the feedback cards fill on a phone. */
+function AfterFirstFrame({ children }: { children: ReactElement }): ReactElement | null {
+  return useDeferredValue<ReactElement | null>(children, null)
+}
+
+/** One card a stage, in the order of the signal; two columns where they fit. */
+export function StageCards(): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <FeedbackCards />
+      <AfterFirstFrame>
+        <VoiceCards />
+      </AfterFirstFrame>
     </View>
   )
 }

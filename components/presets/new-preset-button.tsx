@@ -8,7 +8,7 @@ import { savePreset } from '@/lib/presets'
 
 import { NameDialog } from './name-dialog'
 
-/** Also opens for `/presets?save=1`, which is where Chain Detail's "Save as preset" leads. */
+/** Also opens for `/presets?save=1`, which is where "Save as preset" leads. */
 export function NewPresetButton(): ReactElement {
   const { t } = useTranslation('presets')
   const { save } = useLocalSearchParams<{ save?: string }>()

@@ -15,7 +15,7 @@ import {
 } from '@/lib/presets'
 
 import { PresetMenu } from './preset-menu'
-import { PresetRow } from './preset-row'
+import { PresetRow, useRowTools } from './preset-row'
 
 interface Section {
   key: string
@@ -66,6 +66,7 @@ function NoPresets(): ReactElement {
 export function PresetList({ header }: { header: ReactElement }): ReactElement {
   const sections = useSections()
   const active = useActivePreset()
+  const tools = useRowTools()
   const [menuFor, setMenuFor] = useState<UserPreset | null>(null)
 
   return (
@@ -75,7 +76,8 @@ export function PresetList({ header }: { header: ReactElement }): ReactElement {
         sections={sections}
         extraData={active}
         keyExtractor={({ id }) => id}
-        initialNumToRender={10}
+        initialNumToRender={5}
+        updateCellsBatchingPeriod={0}
         maxToRenderPerBatch={5}
         windowSize={5}
         stickySectionHeadersEnabled={false}
@@ -88,6 +90,7 @@ export function PresetList({ header }: { header: ReactElement }): ReactElement {
         renderSectionFooter={({ section }) => (section.data.length === 0 ? <NoPresets /> : null)}
         renderItem={({ item, index, section }) => (
           <PresetRow
+            tools={tools}
             preset={item}
             active={item.id === active?.id}
             first={index === 0}

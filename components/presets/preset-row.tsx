@@ -1,18 +1,35 @@
+import type { TFunction } from 'i18next'
 import Check from 'lucide-react-native/icons/check'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
-import { memo, type ReactElement } from 'react'
+import { memo, type ReactElement, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useSetupActions } from '@/components/setups/use-setup-actions'
+import { type SetupActions, useSetupActions } from '@/components/setups/use-setup-actions'
 import { Button, IconButton } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
 import { useCanProcess } from '@/lib/engine'
-import { useFormat } from '@/lib/i18n'
+import { type Format, useFormat } from '@/lib/i18n'
 import type { Preset, UserPreset } from '@/lib/presets'
 
+interface RowTools extends SetupActions {
+  t: TFunction<['presets', 'setups']>
+  format: Format
+  enabled: boolean
+}
+
+/** What every row needs, subscribed to once for the list. */
+export function useRowTools(): RowTools {
+  const { t } = useTranslation(['presets', 'setups'])
+  const format = useFormat()
+  const actions = useSetupActions()
+  const enabled = useCanProcess()
+  return useMemo(() => ({ t, format, enabled, ...actions }), [t, format, enabled, actions])
+}
+
 interface PresetRowProps {
+  tools: RowTools
   preset: Preset
   active: boolean
   /** The rows of a section draw one card between them. */
@@ -23,16 +40,13 @@ interface PresetRowProps {
 
 /** Only the button applies a preset, so that a tap while scrolling cannot change the sound. */
 export const PresetRow = memo(function PresetRow({
+  tools: { t, format, enabled, nameOf, apply },
   preset,
   active,
   first,
   last,
   onMenu,
 }: PresetRowProps): ReactElement {
-  const { t } = useTranslation(['presets', 'setups'])
-  const format = useFormat()
-  const { nameOf, apply } = useSetupActions()
-  const enabled = useCanProcess()
   const name = nameOf(preset)
   const applyLabel = t(active ? 'active' : 'apply')
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/ui/toast'
 import { applyPreset, type Preset } from '@/lib/presets'
 
-interface SetupActions {
+export interface SetupActions {
   nameOf: (preset: Preset) => string
   /** Applies the preset and confirms it on screen. */
   apply: (preset: Preset) => void
