@@ -117,3 +117,13 @@ test('without the microphone, nothing that changes the sound can be used', async
   await openTab(page, 'Presets')
   await expect(button(page, 'Apply: Speech/Sermon')).toBeDisabled()
 })
+
+test('a setup can be saved from Main', async ({ page }) => {
+  await openApp(page)
+  await button(page, 'Venue').click()
+  await button(page, 'Save as preset').click()
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused()
+  await page.keyboard.type('Chapel')
+  await button(page, 'Save').click()
+  await expect(rows(page)).toContainText(['Chapel'])
+})

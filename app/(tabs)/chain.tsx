@@ -1,13 +1,11 @@
-import { router } from 'expo-router'
-import Save from 'lucide-react-native/icons/save'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { StageCards } from '@/components/chain/stage-cards'
 import { PermissionBanner } from '@/components/permission/permission-banner'
+import { SaveAsPresetButton } from '@/components/setups/save-as-preset-button'
 import { SetupLabel } from '@/components/setups/setup-label'
 import { StorageBanner } from '@/components/storage/storage-banner'
-import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 
 export default function ChainScreen(): ReactElement {
@@ -18,11 +16,7 @@ export default function ChainScreen(): ReactElement {
       <StorageBanner />
       <SetupLabel />
       <StageCards />
-      <Button
-        icon={Save}
-        label={t('saveAsPreset')}
-        onPress={() => router.navigate('/presets?save=1')}
-      />
+      <SaveAsPresetButton />
     </Screen>
   )
 }

@@ -12,6 +12,7 @@ import { cn } from '@/lib/cn'
 import { useCanProcess } from '@/lib/engine'
 import { useActivePreset, VENUES } from '@/lib/presets'
 
+import { SaveAsPresetButton } from './save-as-preset-button'
 import { useSetupActions } from './use-setup-actions'
 
 export function VenueMenu({ className }: { className?: string }): ReactElement {
@@ -68,6 +69,7 @@ export function VenueMenu({ className }: { className?: string }): ReactElement {
             </Fragment>
           ))}
         </View>
+        <SaveAsPresetButton variant="outline" onLeave={() => setOpen(false)} />
       </Dialog>
     </>
   )
