@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
+import CircleHelp from 'lucide-react-native/icons/circle-help'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -10,7 +10,7 @@ export function HelpLink({ topic }: { topic: HelpTopic }): ReactElement {
   const { t } = useTranslation(['help', 'common'])
   return (
     <IconButton
-      icon={CircleQuestionMark}
+      icon={CircleHelp}
       label={t('common:helpOn', { topic: t(`topics.${topic}.title`) })}
       onPress={() => router.push(helpHref(topic))}
     />

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react'
-
 import { useEngineStatus } from '@/lib/engine'
+import { useLasting } from '@/lib/use-lasting'
 
 const LASTING_MS = 400
 
@@ -12,15 +11,5 @@ export function useHeldBackDb(): number {
 /** The gain trails every rise of the fader for a moment, which is not worth a warning. */
 export function useLastingHeldBackDb(): number {
   const heldBackDb = useHeldBackDb()
-  const holding = heldBackDb > 0
-  const [lasting, setLasting] = useState(false)
-  useEffect(() => {
-    if (!holding) return
-    const timer = setTimeout(() => setLasting(true), LASTING_MS)
-    return () => {
-      clearTimeout(timer)
-      setLasting(false)
-    }
-  }, [holding])
-  return lasting ? heldBackDb : 0
+  return useLasting(heldBackDb > 0, LASTING_MS) ? heldBackDb : 0
 }

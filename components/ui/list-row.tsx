@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 
 import { Icon } from './icon'
@@ -12,8 +12,6 @@ interface ListRowProps {
   value?: string
   icon?: LucideIcon
   onPress?: () => void
-  /** Takes the chevron's place, outside the pressable part, so it may be a button of its own. */
-  trailing?: ReactNode
   'aria-label'?: string
   testID?: string
 }
@@ -26,7 +24,6 @@ export function ListRow({
   value,
   icon,
   onPress,
-  trailing,
   ...props
 }: ListRowProps): ReactElement {
   const content = (
@@ -37,11 +34,11 @@ export function ListRow({
         {description !== undefined && <Text variant="muted">{description}</Text>}
       </View>
       {value !== undefined && <Text variant="muted">{value}</Text>}
-      {onPress && !trailing && <Icon as={ChevronRight} size={18} color="muted" />}
+      {onPress && <Icon as={ChevronRight} size={18} color="muted" />}
     </>
   )
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row">
       {onPress ? (
         <Pressable
           role="button"
@@ -56,7 +53,6 @@ export function ListRow({
           {content}
         </View>
       )}
-      {trailing}
     </View>
   )
 }

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native'
 
+import type { Language } from '@/lib/languages'
 import { useSettings } from '@/lib/settings'
 
 import { i18n } from './instance'
-import type { Language } from './languages'
 
 function speak(language: Language): void {
   void i18n.changeLanguage(language)

@@ -1,9 +1,9 @@
 import { getLocales } from 'expo-localization'
 
+import { deviceLanguage, regionalTag } from '@/lib/languages'
 import { updateSettings } from '@/lib/settings'
 
 import { i18n } from '.'
-import { deviceLanguage, regionalTag } from './languages'
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => []) }))
 

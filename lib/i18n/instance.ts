@@ -4,9 +4,8 @@ import 'intl-pluralrules'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
+import { deviceLanguage } from '@/lib/languages'
 import { resources, type Strings } from '@/locales'
-
-import { deviceLanguage } from './languages'
 
 declare module 'i18next' {
   interface CustomTypeOptions {

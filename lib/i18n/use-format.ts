@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next'
 
+import { regionalTag } from '@/lib/languages'
+
 import { createFormat, type Format } from './format'
-import { regionalTag } from './languages'
 
 // Intl's formatters are slow to build, and a screen of notches asks for dozens.
 const formats: Record<string, Format> = {}
 
-export function formatFor(language: string): Format {
-  return (formats[language] ??= createFormat(regionalTag(language)))
-}
-
 /** The same object until the language changes. */
 export function useFormat(): Format {
-  return formatFor(useTranslation().i18n.language)
+  const { language } = useTranslation().i18n
+  return (formats[language] ??= createFormat(regionalTag(language)))
 }

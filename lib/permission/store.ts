@@ -30,7 +30,7 @@ function accept(state: PermissionState): void {
 }
 
 /** Reads the permission without prompting. A slow answer never overwrites a newer one. */
-export async function checkPermission(): Promise<void> {
+async function checkPermission(): Promise<void> {
   if (!watched) return
   const ticket = ++newestNews
   const state = await watched.getPermission()

@@ -1,14 +1,14 @@
 import * as v from 'valibot'
 
-import { deviceLanguage, LANGUAGES } from '@/lib/i18n/languages'
-import { ChainStateSchema } from '@/lib/settings/chain-schema'
+import { deviceLanguage, LANGUAGES } from '@/lib/languages'
 import type { FileFormat } from '@/lib/storage/stored-file'
 import { DEFAULT_CHAIN_STATE } from '@/modules/audio-engine/src/chain-state'
 import { REQUIRED_SAMPLE_RATE } from '@/modules/audio-engine/src/types'
 
+import { ChainStateSchema } from './chain-schema'
+
 /** The stages behind Main's Clarity Chain switch. */
 export const VOCAL_STAGES = ['deEsserOn', 'clarityOn', 'presenceOn', 'levelerOn'] as const
-export type VocalStage = (typeof VOCAL_STAGES)[number]
 
 const Id = v.fallback(v.nullable(v.pipe(v.string(), v.nonEmpty())), null)
 const Flag = v.fallback(v.boolean(), false)
