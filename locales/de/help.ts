@@ -244,7 +244,7 @@ export default {
       lead: 'Die eigentliche Rückkopplungsunterdrückung. Eingeschaltet ist sie grün, beim Start der App ist sie immer aus.',
       points: [
         'Sie lernt den Weg vom Lautsprecher zum Mikrofon und rechnet heraus, was zurückkommt. Ändert sich der Raum, lernt sie weiter.',
-        'Nur solange es rückkoppelt oder sie das prüft, verschiebt sie die Stimme um bis zu 3,5\u00a0Hz und schneidet oberhalb von 17\u00a0kHz ab. Bei Sprache hört man das kaum; ein lang gesungener Ton kann leicht schweben.',
+        'Nur solange es rückkoppelt oder sie das prüft, verschiebt sie die Stimme um bis zu 3,2\u00a0Hz und schneidet oberhalb von 17\u00a0kHz ab. Bei Sprache hört man das kaum; ein lang gesungener Ton kann leicht schweben.',
         '*$t(chain:predict.speed)* finden Sie unter *$t(chain:title)*: *$t(chain:predict.fast)* für ein bewegtes Mikrofon, *$t(chain:predict.slow)* für ein festes.',
         'Beim Ausschalten sinkt zuerst der Gain. Nach dem Einschalten lernt sie erneut.',
         'Ausgeschaltet hört sie weiter mit, damit der Schutz den Raum kennt, unterdrückt und verschiebt aber nichts.',

@@ -244,7 +244,7 @@ export default {
       lead: 'The main feedback canceller. It is green when on, and it is always off when the app opens.',
       points: [
         'It learns the path from speaker to microphone and subtracts what comes back. It keeps learning as the room changes.',
-        'Only while there is feedback, or it is checking for some, it shifts the voice by up to 3.5\u00a0Hz and cuts sound above 17\u00a0kHz. You are unlikely to hear that in speech; a long sung note may waver slightly.',
+        'Only while there is feedback, or it is checking for some, it shifts the voice by up to 3.2\u00a0Hz and cuts sound above 17\u00a0kHz. You are unlikely to hear that in speech; a long sung note may waver slightly.',
         '*$t(chain:predict.speed)* is in *$t(chain:title)*: *$t(chain:predict.fast)* for a microphone that moves, *$t(chain:predict.slow)* for one that never does.',
         'Switching it off lowers the gain first. Switched on again, it goes back to learning.',
         'While it is off it still listens, so that the guard knows the room, but it cancels and shifts nothing.',

@@ -244,7 +244,7 @@ export default {
       lead: 'El cancelador de acoples principal. Está verde cuando está activado, y siempre está desactivado al abrir la app.',
       points: [
         'Aprende el camino del altavoz al micrófono y resta lo que vuelve. Sigue aprendiendo cuando la sala cambia.',
-        'Solo mientras hay realimentación, o comprueba si la hay, desplaza la voz hasta 3,5\u00a0Hz y recorta por encima de 17\u00a0kHz. Al hablar apenas se nota; una nota larga cantada puede ondular un poco.',
+        'Solo mientras hay realimentación, o comprueba si la hay, desplaza la voz hasta 3,2\u00a0Hz y recorta por encima de 17\u00a0kHz. Al hablar apenas se nota; una nota larga cantada puede ondular un poco.',
         '*$t(chain:predict.speed)* está en *$t(chain:title)*: *$t(chain:predict.fast)* para un micrófono que se mueve, *$t(chain:predict.slow)* para uno fijo.',
         'Al desactivarlo, primero baja la ganancia. Al reactivarlo, vuelve a aprender.',
         'Desactivado sigue escuchando, para que la protección conozca la sala, pero no cancela ni desplaza nada.',

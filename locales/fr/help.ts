@@ -244,7 +244,7 @@ export default {
       lead: 'L’anti-larsen principal. Il est vert quand il est activé, et toujours désactivé à l’ouverture de l’app.',
       points: [
         'Il apprend le trajet de l’enceinte au micro et soustrait ce qui revient. Il continue d’apprendre quand la salle change.',
-        'Seulement quand le son reboucle, ou pour le vérifier, il décale la voix de 3,5\u00a0Hz au plus et coupe au-dessus de 17\u00a0kHz. C’est à peine audible sur la parole\u00a0; une longue note chantée peut onduler légèrement.',
+        'Seulement quand le son reboucle, ou pour le vérifier, il décale la voix de 3,2\u00a0Hz au plus et coupe au-dessus de 17\u00a0kHz. C’est à peine audible sur la parole\u00a0; une longue note chantée peut onduler légèrement.',
         '*$t(chain:predict.speed)* se règle dans *$t(chain:title)*\u00a0: *$t(chain:predict.fast)* pour un micro qui bouge, *$t(chain:predict.slow)* pour un micro fixe.',
         'Le désactiver baisse d’abord le gain. Réactivé, il reprend son analyse.',
         'Désactivé, il écoute toujours, pour que la protection connaisse la salle, mais il n’annule et ne décale rien.',

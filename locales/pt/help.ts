@@ -244,7 +244,7 @@ export default {
       lead: 'O cancelador de microfonia principal. Fica verde quando ligado, e está sempre desligado quando o app abre.',
       points: [
         'Ele aprende o caminho da caixa ao microfone e subtrai o que volta. Continua aprendendo quando a sala muda.',
-        'Só enquanto há realimentação, ou ele verifica se há, desloca a voz em até 3,5\u00a0Hz e corta acima de 17\u00a0kHz. Na fala quase não se nota; uma nota longa cantada pode oscilar um pouco.',
+        'Só enquanto há realimentação, ou ele verifica se há, desloca a voz em até 3,2\u00a0Hz e corta acima de 17\u00a0kHz. Na fala quase não se nota; uma nota longa cantada pode oscilar um pouco.',
         '*$t(chain:predict.speed)* fica em *$t(chain:title)*: *$t(chain:predict.fast)* para um microfone que se move, *$t(chain:predict.slow)* para um fixo.',
         'Ao desligá-lo, o ganho cai primeiro. Ao religá-lo, ele volta a aprender.',
         'Desligado, ele continua escutando, para que a proteção conheça a sala, mas não cancela nem desloca nada.',
