@@ -59,7 +59,7 @@ test.describe(() => {
     await openApp(page, '/', { lastState: { notchMaxDepthDb: -18 } })
     await watchBars(page)
     const label = page.getByTestId('notch-label')
-    await expect(label).toHaveText(/^2\.(49|50|51)\skHz.?−18\sdB$/)
+    await expect(label).toHaveText(/^2\.(49|50|51)\skHz−18\sdB.?$/)
     await expect(page.getByText('max −18')).toBeVisible()
     await page.waitForTimeout(1500)
 
